@@ -1,0 +1,19 @@
+// These packages ship ES modules or uncompiled JSX, so Babel must transform them.
+const UNCOMPILED_PACKAGES = [
+  '@noble',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'react-native',
+  'react-redux',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['src', 'test'],
+  testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
+};
