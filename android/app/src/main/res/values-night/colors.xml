@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#62D0F5</color>
+</resources>
