@@ -1,4 +1,4 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  plugins: ['module:react-native-dotenv'],
+  plugins: [['module:react-native-dotenv', { quiet: true }]],
 };

@@ -1,0 +1,51 @@
+import {
+  type Asset,
+  type ErrorCode,
+  launchCamera,
+  launchImageLibrary,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import { MAX_PHOTO_DIMENSION } from '../../domain/limits';
+import type { PhotoPicker, PhotoPickResult } from '../services';
+import { convertFileUriToPath, deletePath } from './fileSystem';
+
+// A quality below 1 re-encodes every image, which also drops its GPS data.
+const OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  maxWidth: MAX_PHOTO_DIMENSION,
+  maxHeight: MAX_PHOTO_DIMENSION,
+  quality: 0.8,
+  includeBase64: true,
+  assetRepresentationMode: 'compatible',
+};
+
+const ERROR_RESULTS: Record<ErrorCode, PhotoPickResult> = {
+  camera_unavailable: { status: 'unavailable' },
+  permission: { status: 'denied' },
+  others: { status: 'failed' },
+};
+
+export const photoPicker: PhotoPicker = {
+  async pickPhoto(source) {
+    const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
+    const { didCancel, errorCode, assets } = await launchPicker(OPTIONS);
+    if (didCancel) {
+      return { status: 'cancelled' };
+    }
+    const asset = assets?.[0];
+    if (!asset?.uri) {
+      return ERROR_RESULTS[errorCode ?? 'others'];
+    }
+    // The picker's temporary copy is not encrypted.
+    await deletePath(convertFileUriToPath(asset.uri));
+    return convertAsset(asset);
+  },
+};
+
+function convertAsset({ base64, width = 0, height = 0 }: Asset): PhotoPickResult {
+  // Android returns the original image when resizing fails.
+  if (Math.max(width, height) > MAX_PHOTO_DIMENSION) {
+    return { status: 'tooLarge' };
+  }
+  return base64 ? { status: 'picked', base64 } : { status: 'failed' };
+}
