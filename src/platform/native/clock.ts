@@ -1,8 +1,7 @@
 import moment from 'moment-timezone';
 import { AppState } from 'react-native';
+import { MILLISECONDS_PER_MINUTE } from '../../domain/duration';
 import type { Clock } from '../services';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export const clock: Clock = {
   getNow: () => new Date(),
