@@ -1,0 +1,51 @@
+"""Creates, migrates and drops the databases of the dev server and the tests."""
+
+import asyncio
+from pathlib import Path
+
+import asyncpg
+from alembic import command
+from alembic.config import Config
+from sqlalchemy import make_url
+
+PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+
+
+def replace_database_name(database_url: str, name: str) -> str:
+    return make_url(database_url).set(database=name).render_as_string(hide_password=False)
+
+
+def quote_database_name(database_url: str) -> str:
+    name = make_url(database_url).database or ""
+    return '"' + name.replace('"', '""') + '"'
+
+
+async def execute_maintenance_statement(database_url: str, statement: str) -> None:
+    connection = await asyncpg.connect(replace_database_name(database_url, "postgres"))
+    try:
+        await connection.execute(statement)
+    finally:
+        await connection.close()
+
+
+def create_alembic_config(database_url: str) -> Config:
+    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
+
+
+async def prepare_database(database_url: str) -> None:
+    """Create the database if it is missing, and migrate it to the latest revision."""
+    try:
+        connection = await asyncpg.connect(database_url)
+        await connection.close()
+    except asyncpg.InvalidCatalogNameError:
+        name = quote_database_name(database_url)
+        await execute_maintenance_statement(
+            database_url, f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
+        )
+    # migrations/env.py starts an event loop of its own.
+    await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
+
+
+async def drop_database(database_url: str) -> None:
+    name = quote_database_name(database_url)
+    await execute_maintenance_statement(database_url, f"DROP DATABASE IF EXISTS {name} (FORCE)")

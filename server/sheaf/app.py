@@ -1,0 +1,54 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+from fastapi.routing import APIRoute
+from pydantic.alias_generators import to_camel
+
+from sheaf.auth.router import router as auth_router
+from sheaf.clock import Clock
+from sheaf.config import Settings
+from sheaf.context import AppContext, create_context
+from sheaf.error_handlers import COMMON_ERROR_RESPONSES, register_error_handlers
+from sheaf.health import router as health_router
+from sheaf.mailer import Mailer
+
+MAX_BODY_BYTES = 2 * 1024 * 1024
+
+ROUTERS = (
+    auth_router,
+    health_router,
+)
+
+
+def get_operation_id(route: APIRoute) -> str:
+    return to_camel(route.name)
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    context: AppContext = app.state.context
+    yield
+    await context.engine.dispose()
+
+
+def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
+    app = FastAPI(
+        title="Sheaf",
+        version=version("sheaf"),
+        lifespan=run_lifespan,
+        responses=COMMON_ERROR_RESPONSES,
+        generate_unique_id_function=get_operation_id,
+        separate_input_output_schemas=False,
+        # Both documentation pages load scripts from a third-party CDN.
+        docs_url=None,
+        redoc_url=None,
+    )
+    app.state.context = create_context(settings, clock, mailer)
+    register_error_handlers(app)
+    app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=3)
+    for router in ROUTERS:
+        app.include_router(router, max_body_size=MAX_BODY_BYTES)
+    return app

@@ -1,0 +1,27 @@
+from dataclasses import dataclass
+
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from sheaf.clock import Clock
+from sheaf.config import Settings
+from sheaf.database import create_database_engine
+from sheaf.encryption import Keyring, register_keyring
+from sheaf.mailer import Mailer
+
+
+@dataclass(frozen=True)
+class AppContext:
+    """The resources that the requests, jobs and commands of one process share."""
+
+    settings: Settings
+    clock: Clock
+    mailer: Mailer
+    engine: AsyncEngine
+    session_factory: async_sessionmaker[AsyncSession]
+
+
+def create_context(settings: Settings, clock: Clock, mailer: Mailer) -> AppContext:
+    engine = create_database_engine(settings.database_url)
+    register_keyring(engine, Keyring([key.get_secret_value() for key in settings.encryption_keys]))
+    session_factory = async_sessionmaker(engine, expire_on_commit=False)
+    return AppContext(settings, clock, mailer, engine, session_factory)

@@ -1,0 +1,37 @@
+"""Dependency aliases for routes. The providers are async so that they skip the thread pool."""
+
+from collections.abc import AsyncIterator
+from datetime import datetime
+from typing import Annotated
+
+from fastapi import Depends
+from fastapi.requests import HTTPConnection
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf.context import AppContext
+
+
+async def get_context(connection: HTTPConnection) -> AppContext:
+    context: AppContext = connection.app.state.context
+    return context
+
+
+Context = Annotated[AppContext, Depends(get_context)]
+
+
+async def get_database(context: Context) -> AsyncIterator[AsyncSession]:
+    """Yield the request's transaction, which commits on return and rolls back on an exception."""
+    async with context.session_factory() as database:
+        yield database
+        await database.commit()
+
+
+# The default scope would commit after the response, so a failed commit would answer 200.
+Database = Annotated[AsyncSession, Depends(get_database, scope="function")]
+
+
+async def get_current_time(context: Context) -> datetime:
+    return context.clock.now()
+
+
+Now = Annotated[datetime, Depends(get_current_time)]
