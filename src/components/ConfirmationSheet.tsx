@@ -1,0 +1,79 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { Notice } from './Notice';
+
+export interface ConfirmationSheetProps {
+  isVisible: boolean;
+  title: string;
+  /** Names what happens or what is lost. */
+  message?: string;
+  icon?: IconName;
+  confirmLabel: string;
+  cancelLabel?: string;
+  /** Makes cancelling the main button, and confirming a flat red one. */
+  isDestructive?: boolean;
+  isBusy?: boolean;
+  /** Why the last attempt failed. */
+  errorMessage?: string;
+  onConfirm(): unknown;
+  onCancel(): void;
+  children?: ReactNode;
+}
+
+export function ConfirmationSheet({
+  isVisible,
+  title,
+  message,
+  icon,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  isBusy = false,
+  errorMessage,
+  onConfirm,
+  onCancel,
+  children,
+}: ConfirmationSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const confirmAction = { label: confirmLabel, onPress: onConfirm, isBusy };
+  const cancelAction = {
+    label: cancelLabel ?? t('actions.cancel'),
+    onPress: onCancel,
+    isDisabled: isBusy,
+  };
+
+  function cancelUnlessBusy(): void {
+    if (!isBusy) {
+      onCancel();
+    }
+  }
+
+  return (
+    <BottomSheet
+      isVisible={isVisible}
+      title={title}
+      icon={icon}
+      iconColor={isDestructive ? 'warning' : 'accent'}
+      hasCloseButton={false}
+      onClose={cancelUnlessBusy}
+      footer={
+        <>
+          <Button {...(isDestructive ? cancelAction : confirmAction)} />
+          <Button
+            {...(isDestructive ? confirmAction : cancelAction)}
+            variant="flat"
+            color={isDestructive ? 'danger' : 'accent'}
+          />
+        </>
+      }
+    >
+      {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
+      {children}
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, SPACING } from '../theme';
+
+export function Divider({ isInset = false }: { isInset?: boolean }): ReactElement {
+  const styles = useStyles();
+  return <View style={[styles.line, isInset && styles.inset]} />;
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  line: { height: 1, backgroundColor: colors.border },
+  inset: { marginHorizontal: SPACING.lg },
+}));

@@ -1,0 +1,133 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
+import { createThemedStyles, SPACING, stateStyles, type ColorName } from '../theme';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+// With less room than this for the title, the trailing content wraps below it.
+const MIN_TEXT_WIDTH = 84;
+
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-label' | 'aria-checked'
+> {
+  title: string;
+  titleColor?: ColorName;
+  /** Text, which may hold nested `AppText`. */
+  subtitle?: ReactNode;
+  /** Truncates the title and the subtitle, which otherwise wrap. */
+  numberOfLines?: number;
+  icon?: IconName;
+  iconColor?: ColorName;
+  leading?: ReactNode;
+  /** Muted text at the end of the row. */
+  value?: string;
+  /** Accent text at the end of the row that names what `onPress` does. */
+  actionLabel?: string;
+  /** A badge or an icon. It can be a control only if the row has no `onPress`. */
+  trailing?: ReactNode;
+  /** By default a pressable row has a chevron, unless it has `trailing` or `actionLabel`. */
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+}
+
+export function ListRow({
+  title,
+  titleColor,
+  subtitle,
+  numberOfLines,
+  icon,
+  iconColor,
+  leading,
+  value,
+  actionLabel,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress) && !trailing && !actionLabel,
+  isDisabled = false,
+  ...accessibilityProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={iconColor} />}
+      {leading}
+      <View style={styles.body}>
+        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
+            {title}
+          </AppText>
+          {Boolean(subtitle) && (
+            <AppText variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {Boolean(value) && (
+          <AppText
+            variant={hasChevron ? 'body' : 'secondary'}
+            color="textMuted"
+            style={styles.value}
+          >
+            {value}
+          </AppText>
+        )}
+        {trailing}
+        {Boolean(actionLabel) && (
+          <AppText variant="action" color="accent">
+            {actionLabel}
+          </AppText>
+        )}
+      </View>
+      {hasChevron && <Icon name="chevron-forward" size={18} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    return (
+      <View style={styles.row} role="group" {...accessibilityProps}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        styles.row,
+        pressed && styles.pressed,
+        isDisabled && stateStyles.disabled,
+      ]}
+      {...accessibilityProps}
+    >
+      {content}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: {
+    minHeight: 54,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: 10,
+  },
+  pressed: { backgroundColor: colors.surfaceRaised },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.xs,
+  },
+  text: { flexGrow: 1, flexShrink: 1, gap: 1 },
+  value: { flexShrink: 1 },
+}));

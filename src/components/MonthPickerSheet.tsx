@@ -1,0 +1,104 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  createMonth,
+  getMonthOfDate,
+  getYear,
+  listMonths,
+  MONTHS_PER_YEAR,
+} from '../domain/calendar';
+import { MAX_DATE, MIN_DATE } from '../domain/limits';
+import type { Month } from '../domain/records';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { RADIUS, TOUCH_TARGET } from '../theme';
+import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
+import { Chip } from './Chip';
+import { ChipRow } from './ChipRow';
+import { PeriodSwitcher } from './PeriodSwitcher';
+
+export interface MonthChoiceProps {
+  value: Month;
+  minMonth?: Month;
+  maxMonth?: Month;
+  onChange(month: Month): void;
+}
+
+interface MonthPickerSheetProps extends MonthChoiceProps {
+  isVisible: boolean;
+  title?: string;
+  onClose(): void;
+}
+
+export const MIN_MONTH = getMonthOfDate(MIN_DATE);
+export const MAX_MONTH = getMonthOfDate(MAX_DATE);
+
+export function MonthPickerSheet({
+  isVisible,
+  title,
+  onClose,
+  onChange,
+  ...gridProps
+}: MonthPickerSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet isVisible={isVisible} title={title ?? t('monthPicker.title')} onClose={onClose}>
+      <MonthGrid
+        {...gridProps}
+        onChange={month => {
+          onClose();
+          onChange(month);
+        }}
+      />
+    </BottomSheet>
+  );
+}
+
+function MonthGrid({
+  value,
+  minMonth = MIN_MONTH,
+  maxMonth = MAX_MONTH,
+  onChange,
+}: MonthChoiceProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatMonth } = useFormatters();
+  const [year, setYear] = useState(getYear(value));
+  return (
+    <>
+      <PeriodSwitcher
+        previous={{
+          label: t('monthPicker.previousYear'),
+          isDisabled: year <= getYear(minMonth),
+          onPress: () => setYear(year - 1),
+        }}
+        next={{
+          label: t('monthPicker.nextYear'),
+          isDisabled: year >= getYear(maxMonth),
+          onPress: () => setYear(year + 1),
+        }}
+      >
+        <AppText variant="title" isCentered aria-live="polite">
+          {year}
+        </AppText>
+      </PeriodSwitcher>
+      <ChipRow role="radiogroup" aria-label={String(year)}>
+        {listMonths(createMonth(year, 1), createMonth(year, MONTHS_PER_YEAR)).map(month => (
+          <Chip
+            key={month}
+            label={capitalize(formatMonth(month, 'monthShort'))}
+            aria-label={formatMonth(month, 'monthYear')}
+            isSelected={month === value}
+            isDisabled={month < minMonth || month > maxMonth}
+            onPress={() => onChange(month)}
+            style={styles.month}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: { flexBasis: '30%', flexGrow: 1, minHeight: TOUCH_TARGET, borderRadius: RADIUS.control },
+});

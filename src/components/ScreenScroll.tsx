@@ -1,0 +1,27 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../theme';
+import { useScrollProps, type ScrollOptions } from './useScrollProps';
+
+interface ScreenScrollProps extends ScrollOptions {
+  children?: ReactNode;
+}
+
+/** A screen's scrolling content, with the screen margin and a gap between its children. */
+export function ScreenScroll({ children, ...scrollOptions }: ScreenScrollProps): ReactElement {
+  const { contentContainerStyle, ...scrollProps } = useScrollProps(scrollOptions);
+  return (
+    // Focusable, so that a hardware keyboard can scroll content that has no controls.
+    <ScrollView
+      tabIndex={0}
+      contentContainerStyle={[contentContainerStyle, styles.content]}
+      {...scrollProps}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.md },
+});

@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING, type ColorName } from '../theme';
+import { AppText } from './AppText';
+
+const MIN_WIDTH = 72;
+
+interface StatisticProps {
+  value: string;
+  label: string;
+  color?: ColorName;
+}
+
+/** A figure over its label. It belongs in a `StatisticRow`. */
+export function Statistic({ value, label, color }: StatisticProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.statistic, { flexBasis: MIN_WIDTH * fontScale }]}
+    >
+      <AppText variant="statistic" color={color}>
+        {value}
+      </AppText>
+      <AppText variant="secondary" color="textMuted">
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+/** Equal columns, which wrap when the text is large. */
+export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  statistic: { flexGrow: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
+});

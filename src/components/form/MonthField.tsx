@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
+import { capitalize, useFormatters } from '../../i18n/formatters';
+import { MonthPickerSheet, type MonthChoiceProps } from '../MonthPickerSheet';
+import { PickerBox } from './PickerBox';
+import type { FieldProps } from './fieldProps';
+
+/** The value is a `Month`. */
+export function MonthField<Values extends FieldValues, Name extends FieldPath<Values>>({
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  ...monthRange
+}: FieldProps<Values, Name> & Pick<MonthChoiceProps, 'minMonth' | 'maxMonth'>): ReactElement {
+  const { formatMonth } = useFormatters();
+  const { field, fieldState } = useController({ control, name, rules });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  return (
+    <>
+      <PickerBox
+        label={label}
+        hint={hint}
+        errorMessage={fieldState.error?.message}
+        icon="calendar-outline"
+        valueText={capitalize(formatMonth(field.value, 'monthYear'))}
+        onPress={() => setIsPickerVisible(true)}
+      />
+      <MonthPickerSheet
+        {...monthRange}
+        isVisible={isPickerVisible}
+        title={label}
+        value={field.value}
+        onChange={field.onChange}
+        onClose={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

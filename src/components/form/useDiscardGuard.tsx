@@ -1,0 +1,44 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useRef, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { DiscardSheet } from './DiscardSheet';
+
+interface DiscardGuard {
+  /** Render this anywhere in the screen. */
+  discardSheet: ReactElement | null;
+  /** Call this after a save and before navigating away, so that leaving asks nothing. */
+  disableGuard(): void;
+}
+
+/** Asks before a screen with unsaved changes is left by its header, a swipe or Android Back. */
+export function useDiscardGuard(isDirty: boolean): DiscardGuard {
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  // A ref, because the screen navigates before it renders again.
+  const isDisabled = useRef(false);
+
+  usePreventRemove(isDirty, ({ data: { action } }) => {
+    if (isDisabled.current) {
+      navigation.dispatch(action);
+    } else {
+      Keyboard.dismiss();
+      setBlockedAction(action);
+    }
+  });
+
+  return {
+    discardSheet: blockedAction && (
+      <DiscardSheet
+        isVisible
+        onCancel={() => setBlockedAction(null)}
+        onConfirm={() => {
+          setBlockedAction(null);
+          navigation.dispatch(blockedAction);
+        }}
+      />
+    ),
+    disableGuard: () => {
+      isDisabled.current = true;
+    },
+  };
+}
