@@ -3,7 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, type ColorName } from '../theme';
 import { AppText } from './AppText';
 
-const MIN_WIDTH = 72;
+const MIN_WIDTH = 68;
+const CHARACTER_WIDTH = 14;
 
 interface StatisticProps {
   value: string;
@@ -14,12 +15,14 @@ interface StatisticProps {
 /** A figure over its label. It belongs in a `StatisticRow`. */
 export function Statistic({ value, label, color }: StatisticProps): ReactElement {
   const { fontScale } = useWindowDimensions();
+  // A long figure such as "123.75 h" widens its column instead of breaking across lines.
+  const width = Math.max(MIN_WIDTH, value.length * CHARACTER_WIDTH);
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.statistic, { flexBasis: MIN_WIDTH * fontScale }]}
+      style={[styles.statistic, { flexBasis: width * fontScale }]}
     >
       <AppText variant="statistic" color={color}>
         {value}
@@ -31,12 +34,12 @@ export function Statistic({ value, label, color }: StatisticProps): ReactElement
   );
 }
 
-/** Equal columns, which wrap when the text is large. */
+/** Columns of figures, which wrap when the text is large. */
 export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
   return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   statistic: { flexGrow: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xs, rowGap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

@@ -88,9 +88,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     fontFamily: FONTS.regular,
     fontSize: 16,
     color: colors.text,
-    // The box's border shows the focus.
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   inputAfterIcon: { paddingLeft: 10 },
   multiline: { minHeight: 96, maxHeight: 200, textAlignVertical: 'top' },
