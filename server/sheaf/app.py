@@ -14,12 +14,20 @@ from sheaf.context import AppContext, create_context
 from sheaf.error_handlers import COMMON_ERROR_RESPONSES, register_error_handlers
 from sheaf.health import router as health_router
 from sheaf.mailer import Mailer
+from sheaf.photos.router import router as photos_router
+from sheaf.reports.router import router as reports_router
+from sheaf.sync.router import router as sync_router
+from sheaf.talks.router import router as talks_router
 
 MAX_BODY_BYTES = 2 * 1024 * 1024
 
 ROUTERS = (
     auth_router,
     health_router,
+    photos_router,
+    reports_router,
+    sync_router,
+    talks_router,
 )
 
 

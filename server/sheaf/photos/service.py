@@ -1,0 +1,62 @@
+import asyncio
+from concurrent.futures import ThreadPoolExecutor
+from typing import BinaryIO
+from uuid import UUID
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf import models
+from sheaf.errors import ErrorCode, FieldError, InvalidFieldsError, NotFoundError
+from sheaf.notifications.changes import ChangeScope, publish_change
+from sheaf.photos.images import InvalidImageError, reencode_image
+
+# A decoded 40-megapixel image takes 160 MB, so a worker decodes one at a time.
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
+
+
+async def convert_upload(file: BinaryIO) -> bytes:
+    try:
+        return await asyncio.get_running_loop().run_in_executor(_executor, reencode_image, file)
+    except InvalidImageError:
+        error = FieldError(path="file", message="must be a JPEG or PNG of at most 40 megapixels")
+        raise InvalidFieldsError([error], ErrorCode.INVALID_PHOTO) from None
+
+
+async def save_photo(
+    database: AsyncSession, member: models.Member, photo_id: UUID, file: BinaryIO
+) -> None:
+    content = await convert_upload(file)
+    # The row lock makes a concurrent push that drops this photo wait, and then delete it.
+    contact_id = await database.scalar(
+        select(models.Contact.id)
+        .filter_by(member_id=member.id, photo_id=photo_id)
+        .with_for_update(read=True)
+    )
+    if contact_id is None:
+        raise NotFoundError(ErrorCode.CONTACT_NOT_FOUND, "No contact has this id as its photoId.")
+    await database.execute(
+        insert(models.Photo)
+        .values(member_id=member.id, id=photo_id, content=content)
+        .on_conflict_do_nothing()
+    )
+    await publish_change(database, member.congregation_id, member.id, ChangeScope.RECORDS)
+
+
+async def load_photo(database: AsyncSession, member_id: UUID, photo_id: UUID) -> bytes:
+    content = await database.scalar(
+        select(models.Photo.content).filter_by(member_id=member_id, id=photo_id)
+    )
+    if content is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, "The caller has no photo with this id.")
+    return content
+
+
+async def delete_unreferenced_photos(database: AsyncSession, member_id: UUID) -> None:
+    is_referenced = exists().where(
+        models.Contact.member_id == member_id, models.Contact.photo_id == models.Photo.id
+    )
+    await database.execute(
+        delete(models.Photo).where(models.Photo.member_id == member_id, ~is_referenced)
+    )

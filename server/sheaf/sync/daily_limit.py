@@ -1,0 +1,65 @@
+"""A member's entries for one date hold at most 24 hours, whichever phones saved them."""
+
+from collections import Counter
+from datetime import date
+from uuid import UUID
+
+from sqlalchemy import any_, bindparam, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf import models
+from sheaf.errors import ErrorCode
+from sheaf.sync.batch import Batch
+from sheaf.sync.records import MINUTES_PER_DAY, LogEntry
+
+_SELECT_DAILY_MINUTES = (
+    select(models.LogEntry.date, func.sum(models.LogEntry.minutes))
+    .where(
+        models.LogEntry.member_id == bindparam("member_id"),
+        models.LogEntry.date == any_(bindparam("dates")),
+        ~models.LogEntry.deleted,
+    )
+    .group_by(models.LogEntry.date)
+)
+
+
+def count_minutes(entry: LogEntry) -> int:
+    return 0 if entry.deleted else entry.minutes
+
+
+def is_increase(entry: LogEntry, replaced: LogEntry | None) -> bool:
+    previous_minutes = count_minutes(replaced) if replaced and replaced.date == entry.date else 0
+    return count_minutes(entry) > previous_minutes
+
+
+def find_excess_entry(batch: Batch[LogEntry], stored_minutes: Counter[date]) -> LogEntry | None:
+    """Return the first change that passes the limit, after all reductions are applied."""
+    daily_minutes = stored_minutes.copy()
+    for entry in batch.replaced.values():
+        daily_minutes[entry.date] -= count_minutes(entry)
+
+    increases = []
+    for key, entry in batch.changes.items():
+        if is_increase(entry, batch.replaced.get(key)):
+            increases.append(entry)
+        else:
+            daily_minutes[entry.date] += count_minutes(entry)
+
+    for entry in increases:
+        daily_minutes[entry.date] += entry.minutes
+        if daily_minutes[entry.date] > MINUTES_PER_DAY:
+            return entry
+    return None
+
+
+async def enforce_daily_limit(
+    database: AsyncSession, member_id: UUID, batch: Batch[LogEntry]
+) -> None:
+    dates = list({entry.date for entry in batch.changes.values()})
+    if not dates:
+        return
+    result = await database.execute(_SELECT_DAILY_MINUTES, {"member_id": member_id, "dates": dates})
+    stored_minutes = Counter(dict(result.all()))
+    # A rejection keeps the stored version of that entry, so the totals are computed again.
+    while entry := find_excess_entry(batch, stored_minutes):
+        batch.reject_change(entry.id, ErrorCode.DAILY_LIMIT_EXCEEDED)

@@ -1,0 +1,104 @@
+"""Pages through a member's changes in `sync_timestamp` order across all synced tables."""
+
+from sqlalchemy import (
+    ColumnElement,
+    Executable,
+    Table,
+    and_,
+    bindparam,
+    func,
+    literal,
+    select,
+    union_all,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from sheaf import models
+from sheaf.sync.schemas import PullResponse
+from sheaf.sync.tables import fetch_rows
+
+PAGE_SIZE = 1000
+
+# Each table has the name of its field in PullResponse.
+SYNCED_TABLES = (
+    models.LogEntry.__table__,
+    models.Contact.__table__,
+    models.Visit.__table__,
+    models.MonthSetting.__table__,
+    models.Report.__table__,
+    models.Talk.__table__,
+)
+
+
+def build_change_filter(table: Table) -> ColumnElement[bool]:
+    scope_name = "congregation_id" if table is models.Talk.__table__ else "member_id"
+    return and_(
+        table.c[scope_name] == bindparam(scope_name),
+        table.c.sync_timestamp > bindparam("since"),
+        table.c.sync_timestamp <= bindparam("until"),
+    )
+
+
+def build_row_query(table: Table) -> Executable:
+    columns = [column for column in table.c if column.name not in ("member_id", "sync_timestamp")]
+    query = select(*columns).where(build_change_filter(table)).order_by(table.c.sync_timestamp)
+    if table is models.Report.__table__:
+        entered_by_name = models.Member.display_name.label("entered_by_name")
+        return query.add_columns(entered_by_name).outerjoin(
+            models.Member, models.Member.id == table.c.entered_by_id
+        )
+    return query
+
+
+def build_summary_query() -> Executable:
+    """Select each table that has rows on the page, with its row count and last timestamp."""
+    timestamp_queries = [
+        select(literal(table.name).label("table_name"), table.c.sync_timestamp)
+        .where(build_change_filter(table))
+        .order_by(table.c.sync_timestamp)
+        .limit(PAGE_SIZE)
+        for table in SYNCED_TABLES
+    ]
+    page = union_all(*timestamp_queries).order_by("sync_timestamp").limit(PAGE_SIZE).subquery()
+    return select(
+        page.c.table_name,
+        func.count().label("row_count"),
+        func.max(page.c.sync_timestamp).label("last_timestamp"),
+    ).group_by(page.c.table_name)
+
+
+_ROW_QUERIES = {table.name: build_row_query(table) for table in SYNCED_TABLES}
+_SUMMARY_QUERY = build_summary_query()
+
+
+async def load_page(database: AsyncSession, member: models.Member, since: int) -> PullResponse:
+    # Authentication read this value, so every write up to it was committed before the queries.
+    last_timestamp = member.congregation.last_sync_timestamp
+    parameters = {"member_id": member.id, "congregation_id": member.congregation_id, "since": since}
+
+    summaries = []
+    if since < last_timestamp:
+        summaries = await fetch_rows(
+            database, _SUMMARY_QUERY, {**parameters, "until": last_timestamp}
+        )
+
+    next_since = last_timestamp
+    if sum(summary["row_count"] for summary in summaries) == PAGE_SIZE:
+        next_since = max(summary["last_timestamp"] for summary in summaries)
+
+    records: dict[str, object] = {table.name: [] for table in SYNCED_TABLES}
+    for summary in summaries:
+        name = summary["table_name"]
+        records[name] = await fetch_rows(
+            database, _ROW_QUERIES[name], {**parameters, "until": next_since}
+        )
+
+    return PullResponse.model_validate(
+        {
+            **records,
+            "member": member,
+            "congregation": member.congregation,
+            "next_since": next_since,
+            "has_more": next_since < last_timestamp,
+        }
+    )

@@ -1,0 +1,31 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query
+
+from sheaf.auth.dependencies import AUTH_ERROR_RESPONSES, CurrentMember
+from sheaf.dependencies import Database, Now
+from sheaf.sync.pull import load_page
+from sheaf.sync.push import apply_push
+from sheaf.sync.schemas import PullResponse, PushRequest, PushResponse
+
+MAX_SAFE_INTEGER = 2**53 - 1
+
+router = APIRouter(prefix="/sync", tags=["sync"], responses=AUTH_ERROR_RESPONSES)
+
+
+@router.post("/push")
+async def push_records(
+    request: PushRequest, member: CurrentMember, database: Database, now: Now
+) -> PushResponse:
+    """Store the caller's edits. For each record the latest `updatedAt` wins."""
+    return await apply_push(database, member, request, now)
+
+
+@router.get("/pull")
+async def pull_records(
+    member: CurrentMember,
+    database: Database,
+    since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
+) -> PullResponse:
+    """Return up to 1,000 changes. `since` is 0 at first, then the previous `nextSince`."""
+    return await load_page(database, member, since)
