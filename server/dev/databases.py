@@ -1,14 +1,11 @@
 """Creates, migrates and drops the databases of the dev server and the tests."""
 
 import asyncio
-from pathlib import Path
 
 import asyncpg
-from alembic import command
-from alembic.config import Config
 from sqlalchemy import make_url
 
-PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
+from sheaf.migrations import upgrade_database
 
 
 def replace_database_name(database_url: str, name: str) -> str:
@@ -28,10 +25,6 @@ async def execute_maintenance_statement(database_url: str, statement: str) -> No
         await connection.close()
 
 
-def create_alembic_config(database_url: str) -> Config:
-    return Config(toml_file=PYPROJECT_PATH, attributes={"database_url": database_url})
-
-
 async def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it to the latest revision."""
     try:
@@ -43,7 +36,7 @@ async def prepare_database(database_url: str) -> None:
             database_url, f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
         )
     # migrations/env.py starts an event loop of its own.
-    await asyncio.to_thread(command.upgrade, create_alembic_config(database_url), "head")
+    await asyncio.to_thread(upgrade_database, database_url)
 
 
 async def drop_database(database_url: str) -> None:

@@ -80,6 +80,10 @@ class SmtpSettings(BaseSettings):
     smtp_sender: str = Field(pattern="@")
 
 
+class ProductionSettings(Settings, SmtpSettings):
+    """Everything that the production server and the operator's commands need."""
+
+
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 

@@ -6,6 +6,7 @@ from sheaf.clock import Clock
 from sheaf.config import Settings
 from sheaf.database import create_database_engine
 from sheaf.encryption import Keyring, register_keyring
+from sheaf.live.hub import Hub
 from sheaf.mailer import Mailer
 
 
@@ -18,10 +19,11 @@ class AppContext:
     mailer: Mailer
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    hub: Hub
 
 
 def create_context(settings: Settings, clock: Clock, mailer: Mailer) -> AppContext:
     engine = create_database_engine(settings.database_url)
     register_keyring(engine, Keyring([key.get_secret_value() for key in settings.encryption_keys]))
     session_factory = async_sessionmaker(engine, expire_on_commit=False)
-    return AppContext(settings, clock, mailer, engine, session_factory)
+    return AppContext(settings, clock, mailer, engine, session_factory, Hub())

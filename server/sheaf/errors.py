@@ -11,12 +11,21 @@ class ErrorCode(StrEnum):
 
     BAD_REQUEST = auto()
     CONTACT_NOT_FOUND = auto()
+    CURRENT_PASSWORD_REQUIRED = auto()
     DAILY_LIMIT_EXCEEDED = auto()
+    DELETION_PENDING = auto()
+    EMAIL_IN_USE = auto()
     INTERNAL_ERROR = auto()
     INVALID_CREDENTIALS = auto()
+    INVALID_LINK = auto()
     INVALID_PHOTO = auto()
     INVALID_TOKEN = auto()
+    LAST_SECRETARY = auto()
+    MEMBER_ALREADY_JOINED = auto()
     MEMBER_DELETED = auto()
+    MEMBER_LIMIT_EXCEEDED = auto()
+    MEMBER_NOT_INVITABLE = auto()
+    MEMBER_NOT_REMOVED = auto()
     METHOD_NOT_ALLOWED = auto()
     NOT_A_MEMBER = auto()
     NOT_FOUND = auto()
@@ -26,6 +35,7 @@ class ErrorCode(StrEnum):
     REPORT_NOT_OPEN = auto()
     SECRETARY_REQUIRED = auto()
     VALIDATION_FAILED = auto()
+    WRONG_PASSWORD = auto()
 
 
 class ErrorResponse(Schema):

@@ -1,18 +1,20 @@
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import joinedload
 
 from sheaf import models
-from sheaf.auth.passwords import verify_password
+from sheaf.auth.rate_limits import verify_password_attempt
 from sheaf.auth.schemas import LoginRequest, SignInResponse
 from sheaf.auth.sessions import create_session
 from sheaf.context import AppContext
 from sheaf.domain.enums import SignInMethod
 from sheaf.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from sheaf.members.locks import lock_member
 from sheaf.members.schemas import Congregation, Member
 
 
-async def verify_credentials(database: AsyncSession, request: LoginRequest) -> models.Member:
+async def verify_credentials(
+    database: AsyncSession, context: AppContext, request: LoginRequest
+) -> models.Member:
     """Return the active member that `request` identifies, with `account` and `congregation`."""
     congregation_id = await database.scalar(
         select(models.Congregation.id).where(models.Congregation.code == request.congregation_code)
@@ -20,20 +22,22 @@ async def verify_credentials(database: AsyncSession, request: LoginRequest) -> m
     account = await database.scalar(
         select(models.Account).where(models.Account.email == request.email)
     )
-    is_verified = await verify_password(
-        request.password, account.password_hash if account else None
+    # An unknown code fails and counts like a wrong password, or the limit would confirm a guess.
+    password_hash = account.password_hash if account and congregation_id else None
+    is_verified = await verify_password_attempt(
+        database, context, request.email, request.password, password_hash
     )
-    if congregation_id is None or account is None or not is_verified:
+    if account is None or not is_verified:
         raise UnauthorizedError(
             ErrorCode.INVALID_CREDENTIALS, "congregationCode, email or password is wrong."
         )
 
-    member = await database.scalar(
-        select(models.Member)
-        .filter_by(congregation_id=congregation_id, account_id=account.id, active=True)
-        .options(joinedload(models.Member.account), joinedload(models.Member.congregation))
+    member = await lock_member(
+        database,
+        models.Member.congregation_id == congregation_id,
+        models.Member.account_id == account.id,
     )
-    if member is None:
+    if member is None or not member.active:
         raise ForbiddenError(ErrorCode.NOT_A_MEMBER, "The account is not an active member.")
     return member
 

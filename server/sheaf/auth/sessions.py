@@ -5,13 +5,14 @@ from uuid import UUID, uuid4
 
 import jwt
 from pydantic import SecretStr
-from sqlalchemy import bindparam, delete, exists, select
+from sqlalchemy import ColumnElement, bindparam, delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
 from sheaf import models
 from sheaf.domain.enums import SignInMethod
 from sheaf.errors import ErrorCode, UnauthorizedError
+from sheaf.notifications.changes import MemberChannel, notify_members
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
@@ -77,7 +78,9 @@ async def load_session(
     raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token is expired or revoked.")
 
 
-async def revoke_session(database: AsyncSession, session: models.MemberSession) -> None:
-    await database.execute(
-        delete(models.MemberSession).where(models.MemberSession.id == session.id)
+async def revoke_sessions(database: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Delete the matching sessions, and close their sockets on commit."""
+    member_ids = await database.scalars(
+        delete(models.MemberSession).where(*conditions).returning(models.MemberSession.member_id)
     )
+    await notify_members(database, MemberChannel.ACCESS, member_ids)

@@ -1,5 +1,6 @@
 """Publishes change notifications to all workers through PostgreSQL NOTIFY."""
 
+from collections.abc import Iterable
 from enum import StrEnum, auto
 from uuid import UUID
 
@@ -12,6 +13,9 @@ CHANGE_CHANNEL = "sheaf_changes"
 
 _ORIGIN_SESSION_KEY = "origin_session_id"
 _NOTIFY = text("SELECT pg_notify(:channel, :payload)")
+_NOTIFY_MEMBERS = text(
+    "SELECT pg_notify(:channel, CAST(id AS text)) FROM unnest(CAST(:member_ids AS uuid[])) AS id"
+)
 
 
 class ChangeScope(StrEnum):
@@ -24,6 +28,15 @@ class ChangeScope(StrEnum):
 class Audience(StrEnum):
     SECRETARIES = auto()
     CONGREGATION = auto()
+
+
+class MemberChannel(StrEnum):
+    """Channels whose payload is the id of a member, whose sockets then reread the database."""
+
+    # A session was revoked, or the member's role or `active` may have changed.
+    ACCESS = "sheaf_access"
+    # A push message was queued.
+    PUSH = "sheaf_pushes"
 
 
 class ChangeEvent(Schema):
@@ -53,3 +66,10 @@ async def publish_change(
         origin_session_id=database.info.get(_ORIGIN_SESSION_KEY),
     )
     await database.execute(_NOTIFY, {"channel": CHANGE_CHANNEL, "payload": event.model_dump_json()})
+
+
+async def notify_members(
+    database: AsyncSession, channel: MemberChannel, member_ids: Iterable[UUID]
+) -> None:
+    """Signal every socket of `member_ids`, if and when the transaction commits."""
+    await database.execute(_NOTIFY_MEMBERS, {"channel": channel, "member_ids": list(member_ids)})

@@ -18,19 +18,19 @@
           <tr>
             <td style="padding: 28px 24px; border-radius: 0 0 14px 14px; background: #FFFFFF">
               <h1 style="margin: 0 0 20px; font: bold 24px/1.25 Georgia, serif">{{ subject }}</h1>
-              <p style="margin: 0 0 12px">{{ translate("mail:greeting", name=recipient.display_name) }}</p>
+              <p style="margin: 0 0 12px">{{ translate("mail:greeting", name=member.display_name) }}</p>
               <p style="margin: 0 0 24px">{{ body }}</p>
               {% if link %}
               <a href="{{ link.url }}"
-                 style="display: block; padding: 14px; border-radius: 10px; background: #B12020; color: #FFFFFF; font-size: 17px; font-weight: bold; text-align: center; text-decoration: none">{{ link.label }}</a>
+                 style="display: block; padding: 14px; border-radius: 10px; background: #B12020; color: #FFFFFF; font-size: 17px; font-weight: bold; text-align: center; text-decoration: none">{{ link_label }}</a>
               <p style="margin: 24px 0 12px">{{ translate("mail:codeHint") }}</p>
-              <p style="margin: 0 0 24px; padding: 14px 4px; border-radius: 10px; background: #DDF0F8; color: #08628A; font: bold 20px Menlo, Consolas, monospace; text-align: center">{{ link.code }}</p>
+              <p style="margin: 0 0 24px; padding: 14px 4px; border-radius: 10px; background: #DDF0F8; color: #08628A; font: bold 20px Menlo, Consolas, monospace; text-align: center">{{ link.token }}</p>
               {% endif %}
               <p style="margin: 0; color: #625F5B; font-size: 14px">{{ note }}</p>
             </td>
           </tr>
           <tr>
-            <td style="padding: 16px 24px; color: #625F5B; font-size: 13px; text-align: center">{{ translate("mail:footer", congregation=recipient.congregation_name) }}</td>
+            <td style="padding: 16px 24px; color: #625F5B; font-size: 13px; text-align: center">{{ translate("mail:footer", congregation=member.congregation.name) }}</td>
           </tr>
         </table>
       </td>
