@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { ClientMessage, ServerMessage } from '../api/schemas';
 import type { Month } from '../domain/records';
 
 export type Unsubscribe = () => void;
@@ -92,6 +93,13 @@ export interface PushGateway {
   onMessage(listener: (message: PushMessage) => void): Unsubscribe;
 }
 
+/** The authenticated `/ws` socket, over which a gateway without a vendor receives its messages. */
+export interface MessageChannel {
+  /** Does nothing while disconnected. Each new connection starts with a `ready` message. */
+  sendMessage(message: ClientMessage): void;
+  onMessage(listener: (message: ServerMessage) => void): Unsubscribe;
+}
+
 export interface HomeWidget {
   /** Redraws each placed widget from the local database. */
   requestUpdate(): Promise<void>;
@@ -164,7 +172,7 @@ export interface Services {
   connectivity: Connectivity;
   notifications: NotificationScheduler;
   links: LinkSource;
-  pushGateway: PushGateway;
+  createPushGateway(channel: MessageChannel): PushGateway;
   widget: HomeWidget;
   photoPicker: PhotoPicker;
   files: Files;

@@ -1,0 +1,119 @@
+// The transitions of `syncState`.
+import { and, eq, inArray } from 'drizzle-orm';
+import type { Stored, SyncState } from '../domain/records';
+import {
+  getRecordKey,
+  RECORD_TYPES,
+  type RecordByType,
+  type RecordType,
+  type SyncedRecord,
+  type TypedRecord,
+} from '../domain/syncedRecords';
+import type { Transaction } from './Database';
+import { RECORD_TABLES, selectRecords, upsertRecords } from './recordRepository';
+import { IS_UNSYNCED } from './schema';
+
+/** A record as it was pushed, and the row that the server's answer turns it into. */
+export interface PushOutcome {
+  sent: TypedRecord;
+  result: Stored<SyncedRecord>;
+}
+
+export interface RecordReference {
+  type: RecordType;
+  key: string;
+}
+
+/** Lists pending, conflicting and rejected records, in push order. */
+export async function listUnsyncedRecords(transaction: Transaction): Promise<TypedRecord[]> {
+  const unsyncedRecords: TypedRecord[] = [];
+  for (const type of RECORD_TYPES) {
+    const { table } = RECORD_TABLES[type];
+    for (const record of await selectRecords(transaction, type, IS_UNSYNCED, table.updatedAt)) {
+      unsyncedRecords.push({ type, record } as TypedRecord);
+    }
+  }
+  return unsyncedRecords;
+}
+
+/** A row that was edited while its push was in flight is left pending. */
+export async function savePushOutcomes(
+  transaction: Transaction,
+  outcomes: PushOutcome[],
+): Promise<void> {
+  for (const type of new Set(outcomes.map(({ sent }) => sent.type))) {
+    const { table, keyColumn } = RECORD_TABLES[type];
+    const outcomesOfType = outcomes.filter(({ sent }) => sent.type === type);
+    const sentKeys = outcomesOfType.map(({ sent }) => getRecordKey(sent.record));
+    const rows = await transaction.db
+      .select({ key: keyColumn, updatedAt: table.updatedAt })
+      .from(table)
+      .where(inArray(keyColumn, sentKeys));
+    const updatedAtByKey = new Map(rows.map(row => [row.key, row.updatedAt]));
+    const results = outcomesOfType
+      .filter(({ sent }) => updatedAtByKey.get(getRecordKey(sent.record)) === sent.record.updatedAt)
+      .map(({ result }) => result);
+    await upsertRecords(transaction, type, results);
+  }
+}
+
+/**
+ * Pending and rejected rows hold the member's own data, so a pull skips them; pushing a pending row
+ * returns the server's copy if that one wins. A conflict notice stays until it is dismissed.
+ */
+export async function savePulledRecords<Type extends RecordType>(
+  transaction: Transaction,
+  type: Type,
+  pulledRecords: RecordByType[Type][],
+): Promise<void> {
+  const { table, keyColumn } = RECORD_TABLES[type];
+  const unsyncedRows = await transaction.db
+    .select({ key: keyColumn, syncState: table.syncState })
+    .from(table)
+    .where(IS_UNSYNCED);
+  const syncStateByKey = new Map(unsyncedRows.map(row => [row.key, row.syncState as SyncState]));
+  const records = pulledRecords
+    .map(record => ({
+      ...record,
+      syncState: syncStateByKey.get(getRecordKey(record)) ?? 'synced',
+      rejectionCode: null,
+    }))
+    .filter(({ syncState }) => syncState === 'synced' || syncState === 'conflict');
+  await upsertRecords(transaction, type, records);
+}
+
+export function retryRejectedRecord(
+  transaction: Transaction,
+  reference: RecordReference,
+): Promise<void> {
+  return changeSyncState(transaction, reference, 'rejected', 'pending');
+}
+
+export function dismissConflict(
+  transaction: Transaction,
+  reference: RecordReference,
+): Promise<void> {
+  return changeSyncState(transaction, reference, 'conflict', 'synced');
+}
+
+/** The caller resets the pull cursor first, so that the server's copy returns. */
+export async function deleteUnsyncedRecord(
+  { db }: Transaction,
+  { type, key }: RecordReference,
+): Promise<void> {
+  const { table, keyColumn } = RECORD_TABLES[type];
+  await db.delete(table).where(and(eq(keyColumn, key), IS_UNSYNCED));
+}
+
+async function changeSyncState(
+  { db }: Transaction,
+  { type, key }: RecordReference,
+  currentState: SyncState,
+  nextState: SyncState,
+): Promise<void> {
+  const { table, keyColumn } = RECORD_TABLES[type];
+  await db
+    .update(table)
+    .set({ syncState: nextState, rejectionCode: null })
+    .where(and(eq(keyColumn, key), eq(table.syncState, currentState)));
+}
