@@ -1,0 +1,17 @@
+import type { ApiClient } from '../api/client';
+import type { Database } from '../database/Database';
+import type { Profile } from '../domain/records';
+import type { RecordType } from '../domain/syncedRecords';
+import type { SettingsStorage } from '../platform/services';
+
+/** What one sync cycle works on, and how it reports its progress. */
+export interface SyncContext {
+  api: ApiClient;
+  database: Database;
+  settingsStorage: SettingsStorage;
+  signal: AbortSignal;
+  onTablesChanged(tables: RecordType[]): void;
+  onProfileChanged(profile: Profile): void;
+  onPagePulled(recordCount: number): void;
+  onPullCompleted(): Promise<void>;
+}

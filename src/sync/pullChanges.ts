@@ -1,0 +1,63 @@
+import type { Schemas } from '../api/schemas';
+import { findProfile, saveProfile } from '../database/profileRepository';
+import { savePulledRecords } from '../database/syncRepository';
+import type { Profile } from '../domain/records';
+import { RECORD_TYPES, type RecordType } from '../domain/syncedRecords';
+import type { SyncContext } from './SyncContext';
+import { readPullCursor, savePullCursor } from './pullCursor';
+
+type Page = Schemas['PullResponse'];
+
+export async function pullChanges(context: SyncContext): Promise<void> {
+  const { database, settingsStorage } = context;
+  const changedTypes = new Set<RecordType>();
+  try {
+    let page: Page;
+    do {
+      page = await fetchNextPage(context);
+      const types = await savePage(database, page);
+      types.forEach(type => changedTypes.add(type));
+      await updateProfile(context, { member: page.member, congregation: page.congregation });
+      // Saved last: if a write above fails, the next cycle pulls the same page again.
+      await savePullCursor(settingsStorage, page.nextSince);
+      context.onPagePulled(countRecords(page));
+    } while (page.hasMore);
+  } finally {
+    // Reported once for all pages, so that screens do not reload during a long first sync.
+    if (changedTypes.size > 0) {
+      context.onTablesChanged([...changedTypes]);
+    }
+  }
+}
+
+async function fetchNextPage({ api, settingsStorage, signal }: SyncContext): Promise<Page> {
+  const since = await readPullCursor(settingsStorage);
+  const response = await api.get<Page>('/sync/pull', { params: { since }, signal });
+  return response.data;
+}
+
+/** Resolves the record types that the page holds. */
+async function savePage(database: SyncContext['database'], page: Page): Promise<RecordType[]> {
+  const types = RECORD_TYPES.filter(type => page[type].length > 0);
+  await database.runTransaction(async transaction => {
+    for (const type of types) {
+      await savePulledRecords(transaction, type, page[type]);
+    }
+  });
+  return types;
+}
+
+async function updateProfile(
+  { database, onProfileChanged }: SyncContext,
+  profile: Profile,
+): Promise<void> {
+  const storedProfile = await database.runQuery(findProfile);
+  if (JSON.stringify(profile) !== JSON.stringify(storedProfile)) {
+    await database.runTransaction(transaction => saveProfile(transaction, profile));
+    onProfileChanged(profile);
+  }
+}
+
+function countRecords(page: Page): number {
+  return RECORD_TYPES.reduce((count, type) => count + page[type].length, 0);
+}
