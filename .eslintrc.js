@@ -14,7 +14,7 @@ const featureZones = featureDirectories.map(feature => ({
 // Data flows from screens through state/ to sync/, database/ and api/. No layer imports upward.
 const layerZones = [
   { target: './src', from: ['./dev', './test'] },
-  { target: './src/domain', from: './src', except: ['./domain', './api/generated.ts'] },
+  { target: './src/domain', from: './src', except: ['./domain', './api/schemas.ts'] },
   { target: './src/api', from: './src', except: ['./api', './domain', './platform/services.ts'] },
   {
     target: './src/database',
@@ -51,6 +51,11 @@ module.exports = {
   ignorePatterns: ['android', 'ios', 'build', 'server', 'src/api/generated.ts'],
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
   rules: {
+    '@typescript-eslint/no-empty-object-type': [
+      'error',
+      { allowInterfaces: 'with-single-extends' },
+    ],
+    '@typescript-eslint/no-namespace': ['error', { allowDeclarations: true }],
     'import/no-restricted-paths': ['error', { zones: [...featureZones, ...layerZones] }],
     'import/order': [
       'error',
@@ -74,6 +79,10 @@ module.exports = {
       files: ['src/**'],
       excludedFiles: ['src/platform/native/**', 'src/widget/**'],
       rules: { 'no-restricted-imports': ['error', { paths: NATIVE_MODULES }] },
+    },
+    {
+      files: ['dev/**', 'test/e2e/**'],
+      env: { browser: true },
     },
     {
       files: ['*.test.ts', '*.test.tsx'],

@@ -1,0 +1,44 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { ToastHost } from './components/ToastHost';
+import { AppNavigation } from './navigation/AppNavigation';
+import { LaunchScreen } from './navigation/LaunchScreen';
+import { ServicesContext } from './platform/ServicesContext';
+import type { Services } from './platform/services';
+import { useAppSelector } from './state/hooks';
+import { selectSessionStatus } from './state/sessionSlice';
+import { startApp } from './state/startApp';
+import { createAppStore } from './state/store';
+import { ThemeContext, themes } from './theme';
+
+export function App({ services }: { services: Services }): ReactElement {
+  const [store] = useState(() => createAppStore(services));
+  useEffect(() => store.dispatch(startApp()), [store]);
+
+  return (
+    <ServicesContext value={services}>
+      <Provider store={store}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemedApp />
+        </SafeAreaProvider>
+      </Provider>
+    </ServicesContext>
+  );
+}
+
+function ThemedApp(): ReactElement {
+  const status = useAppSelector(selectSessionStatus);
+  const appearance = useAppSelector(state => state.settings.appearance);
+  const systemAppearance = useColorScheme() === 'light' ? 'light' : 'dark';
+  const theme = themes[appearance === 'system' ? systemAppearance : appearance];
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      {status === 'starting' ? <LaunchScreen /> : <AppNavigation />}
+      <ToastHost />
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,38 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { CalendarDate, Month } from '../domain/records';
+
+/** Every screen and its parameters. */
+export type RouteParams = {
+  SignIn: undefined;
+  SignInLink: { token?: string };
+  AccessDenied: undefined;
+
+  Home: undefined;
+  ServiceYear: undefined;
+  LogEntry: { entryId?: string; date?: CalendarDate } | undefined;
+  Report: { month: Month };
+
+  History: undefined;
+  MonthDetail: { month: Month };
+
+  ReturnVisits: undefined;
+  ContactDetail: { contactId: string };
+  ContactForm: { contactId?: string } | undefined;
+
+  Meetings: undefined;
+  TalkForm: { talkId?: string } | undefined;
+
+  Secretary: undefined;
+
+  Settings: undefined;
+  SyncStatus: undefined;
+};
+
+export type ScreenProps<Name extends keyof RouteParams> = NativeStackScreenProps<RouteParams, Name>;
+
+// Types `useNavigation()` everywhere.
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RouteParams {}
+  }
+}

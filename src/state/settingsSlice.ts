@@ -1,0 +1,50 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { Language } from '../domain/records';
+import type { SettingsStorage } from '../platform/services';
+import { sessionClosed } from './sessionSlice';
+import type { AppThunk } from './store';
+
+export type Appearance = 'dark' | 'light' | 'system';
+
+export interface Settings {
+  /** Null follows the phone's language. */
+  language: Language | null;
+  appearance: Appearance;
+  reportReminder: { enabled: boolean; daysBefore: number };
+  visitReminder: { enabled: boolean };
+}
+
+const STORAGE_KEY = 'settings';
+
+const DEFAULT_SETTINGS: Settings = {
+  language: null,
+  appearance: 'dark',
+  reportReminder: { enabled: true, daysBefore: 3 },
+  visitReminder: { enabled: false },
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+  extraReducers: builder => builder.addCase(sessionClosed, () => DEFAULT_SETTINGS),
+});
+
+export const { settingsChanged } = settingsSlice.actions;
+
+export async function readSettings(storage: SettingsStorage): Promise<Settings> {
+  return { ...DEFAULT_SETTINGS, ...JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}') };
+}
+
+/** Applies `changes` at once, and rejects if they could not be stored. */
+export function updateSettings(changes: Partial<Settings>): AppThunk<Promise<void>> {
+  return (dispatch, getState, { services }) => {
+    dispatch(settingsChanged(changes));
+    return services.settingsStorage.setItem(STORAGE_KEY, JSON.stringify(getState().settings));
+  };
+}

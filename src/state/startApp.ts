@@ -1,0 +1,28 @@
+import { applyLanguage } from '../i18n';
+import type { Unsubscribe } from '../platform/services';
+import { clockTicked, readClock } from './clockSlice';
+import { startConnectionTriggers } from './connectionTriggers';
+import { addAppListener } from './listeners';
+import { restoreSession } from './sessionThunks';
+import type { AppThunk } from './store';
+
+/** Starts everything that runs apart from the screens, and returns the function that stops it. */
+export function startApp(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { services }) => {
+    applyLanguage(null, services.deviceLocale);
+    const subscriptions = [
+      services.clock.onTick(() => dispatch(clockTicked(readClock(services.clock)))),
+      dispatch(
+        addAppListener({
+          predicate: (_action, state, previousState) =>
+            state.settings.language !== previousState.settings.language,
+          effect: (_action, { getState }) =>
+            applyLanguage(getState().settings.language, services.deviceLocale),
+        }),
+      ),
+      dispatch(startConnectionTriggers()),
+    ];
+    dispatch(restoreSession());
+    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+  };
+}
