@@ -14,6 +14,9 @@ const UNCOMPILED_PACKAGES = [
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['src', 'test'],
+  setupFilesAfterEnv: ['./test/jestSetup.ts'],
+  // The first render in a file compiles React Native's lazily loaded modules.
+  testTimeout: 60_000,
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 };

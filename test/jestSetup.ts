@@ -1,0 +1,10 @@
+import mockSafeAreaContext from 'react-native-safe-area-context/jest/mock';
+import { WebSocket } from 'ws';
+import { runCleanupTasks } from './cleanup';
+
+// React Native has a global WebSocket; Node 20 does not.
+Object.assign(globalThis, { WebSocket });
+
+jest.mock('react-native-safe-area-context', () => mockSafeAreaContext);
+
+afterEach(runCleanupTasks);
