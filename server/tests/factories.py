@@ -2,8 +2,7 @@
 
 from itertools import count
 
-from passlib.hash import argon2
-
+from dev.congregations import hash_test_password
 from sheaf import models
 from sheaf.auth.sessions import create_session
 from sheaf.domain.enums import ContactStatus, ReportStatus, Role, SignInMethod
@@ -16,8 +15,7 @@ from sheaf.domain.roles import (
 from sheaf.sync.timestamps import allocate_sync_timestamps
 
 PASSWORD = "correct horse battery"
-# Minimal cost parameters, so that verifying this hash takes no measurable time.
-PASSWORD_HASH = argon2.using(memory_cost=8, rounds=1, parallelism=1).hash(PASSWORD)
+PASSWORD_HASH = hash_test_password(PASSWORD)
 FIRST_REPORT_MONTH = "2025-01"
 
 
