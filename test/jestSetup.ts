@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import mockSafeAreaContext from 'react-native-safe-area-context/jest/mock';
 import { WebSocket } from 'ws';
 import { runCleanupTasks } from './cleanup';
@@ -6,5 +7,7 @@ import { runCleanupTasks } from './cleanup';
 Object.assign(globalThis, { WebSocket });
 
 jest.mock('react-native-safe-area-context', () => mockSafeAreaContext);
+
+configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(runCleanupTasks);

@@ -1,11 +1,9 @@
-import { configure, render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen, userEvent } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { signInPhone } from './TestPhone';
 import { addCleanupTask } from './cleanup';
 import { createTestServices, type TestServices } from './createTestServices';
 import { startServer, type ServerOptions } from './startServer';
-
-configure({ asyncUtilTimeout: 15_000 });
 
 interface AppOptions extends ServerOptions {
   /** Adjusts the stand-ins just before the app starts. */
