@@ -30,6 +30,13 @@ export const profile = sqliteTable('profile', {
   congregation: text({ mode: 'json' }).$type<Congregation>().notNull(),
 });
 
+/** At most one row. The timer belongs to this phone and does not sync. */
+export const timer = sqliteTable('timer', {
+  startDate: text().notNull(),
+  accumulatedMilliseconds: integer().notNull(),
+  runningSince: text(),
+});
+
 export const logEntries = sqliteTable(
   'log_entries',
   {

@@ -13,6 +13,12 @@ export interface ReportValues {
   comments: string;
 }
 
+export interface ReportSubmission {
+  /** The summary that prefilled the form. Entries that arrived since then go into the carry. */
+  summary: MonthSummary;
+  values: ReportValues;
+}
+
 export type ReportErrorCode =
   'participation_required' | 'hours_required' | 'figures_without_participation';
 

@@ -6,7 +6,7 @@ import {
   parseMinutes,
 } from '../../test/summaryBuilders';
 import type { SummaryInput } from './monthSummary';
-import { formatServiceYear, getServiceYear, summarizeServiceYear } from './serviceYear';
+import { getServiceYear, summarizeServiceYear } from './serviceYear';
 
 function summarizeYear(overrides: Partial<SummaryInput> = {}) {
   return summarizeServiceYear(buildSummaryInput(overrides), 2025);
@@ -20,10 +20,10 @@ const regularSinceMarch = buildMember({
 });
 
 test.each([
-  ['2026-08', '2025–26'],
-  ['2026-09', '2026–27'],
-])('%s is in the service year %s', (month, expected) => {
-  expect(formatServiceYear(getServiceYear(month))).toBe(expected);
+  ['2026-08', 2025],
+  ['2026-09', 2026],
+])('%s is in the service year that starts in %i', (month, expected) => {
+  expect(getServiceYear(month)).toBe(expected);
 });
 
 test('a whole year as a regular has twelve monthly goals', () => {

@@ -49,11 +49,6 @@ export function getServiceYearRange(startYear: number): MonthRange {
   return { firstMonth, lastMonth: addMonths(firstMonth, MONTHS_PER_YEAR - 1) };
 }
 
-/** Returns "2026–27" for 2026. */
-export function formatServiceYear(startYear: number): string {
-  return `${startYear}–${String(startYear + 1).slice(2)}`;
-}
-
 export function summarizeServiceYear(input: SummaryInput, startYear: number): ServiceYearSummary {
   const months = summarizeMonths(input, getServiceYearRange(startYear)).map(summary =>
     createServiceYearMonth(input, summary),

@@ -80,6 +80,12 @@ CREATE TABLE `talks` (
 --> statement-breakpoint
 CREATE INDEX `talks_by_date` ON `talks` (`deleted`,`date`);--> statement-breakpoint
 CREATE INDEX `talks_unsynced` ON `talks` (`sync_state`) WHERE sync_state <> 'synced';--> statement-breakpoint
+CREATE TABLE `timer` (
+	`start_date` text NOT NULL,
+	`accumulated_milliseconds` integer NOT NULL,
+	`running_since` text
+);
+--> statement-breakpoint
 CREATE TABLE `visits` (
 	`id` text PRIMARY KEY NOT NULL,
 	`contact_id` text NOT NULL,

@@ -1,0 +1,21 @@
+import type { MonthSetting } from '../domain/records';
+import type { Transaction } from './Database';
+import { findRecord, saveLocalEdit } from './recordRepository';
+import { assertMonthUnlocked } from './reportRepository';
+
+export type MonthSettingChange =
+  Pick<MonthSetting, 'month' | 'assistantGoalHours'> | Pick<MonthSetting, 'month' | 'priorHours'>;
+
+const EMPTY_SETTING = { assistantGoalHours: null, priorHours: null, deleted: false };
+
+/** Changes one field of a month's setting and keeps the other. */
+export async function updateMonthSetting(
+  transaction: Transaction,
+  change: MonthSettingChange,
+  now: Date,
+): Promise<void> {
+  await assertMonthUnlocked(transaction, change.month);
+  const storedSetting = await findRecord(transaction, 'monthSettings', change.month);
+  const setting = storedSetting && !storedSetting.deleted ? storedSetting : EMPTY_SETTING;
+  await saveLocalEdit(transaction, 'monthSettings', { ...setting, ...change }, now);
+}
