@@ -9,6 +9,7 @@ from fastapi.routing import APIRoute
 from pydantic.alias_generators import to_camel
 
 from sheaf.account.router import router as account_router
+from sheaf.admin_reports.router import router as admin_reports_router
 from sheaf.auth.link_page import router as link_page_router
 from sheaf.auth.router import router as auth_router
 from sheaf.clock import Clock
@@ -23,6 +24,7 @@ from sheaf.live.listener import run_listener
 from sheaf.live.router import router as live_router
 from sheaf.live.schemas import build_message_components
 from sheaf.mailer import Mailer
+from sheaf.member_import.router import router as member_import_router
 from sheaf.members.router import router as members_router
 from sheaf.notifications.router import router as notifications_router
 from sheaf.photos.router import router as photos_router
@@ -34,12 +36,14 @@ MAX_BODY_BYTES = 2 * 1024 * 1024
 
 ROUTERS = (
     account_router,
+    admin_reports_router,
     auth_router,
     congregations_router,
     deletion_router,
     health_router,
     link_page_router,
     live_router,
+    member_import_router,
     members_router,
     notifications_router,
     photos_router,

@@ -21,6 +21,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 MAX_HOURS_PER_MONTH = 31 * 24
+MAX_NAME_LENGTH = 200
 NO_NUL_PATTERN = r"^[^\x00]*$"
 
 
@@ -76,7 +77,9 @@ Count = Annotated[int, Field(ge=0, le=99_999)]
 
 Name = Annotated[
     str,
-    StringConstraints(strip_whitespace=True, min_length=1, max_length=200, pattern=NO_NUL_PATTERN),
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH, pattern=NO_NUL_PATTERN
+    ),
 ]
 ShortText = Annotated[str, StringConstraints(max_length=200, pattern=NO_NUL_PATTERN)]
 AddressText = Annotated[str, StringConstraints(max_length=500, pattern=NO_NUL_PATTERN)]

@@ -1,8 +1,10 @@
 """Stores a member's report, whether they sent it or the secretary entered it."""
 
-from datetime import UTC, datetime, timedelta
+from collections.abc import Collection
+from datetime import UTC, datetime
+from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -12,12 +14,17 @@ from sheaf.domain.enums import ReportingRole, ReportStatus
 from sheaf.domain.roles import get_report_role
 from sheaf.errors import ConflictError, ErrorCode
 from sheaf.notifications.changes import Audience, ChangeScope, publish_change
-from sheaf.reports.merge import merge_submission, merge_unsubmit, set_figures, set_submission_time
-from sheaf.reports.schemas import Report, ReportFigures, ReportRequest, ReportResponse
+from sheaf.reports.merge import merge_submission, merge_unsubmit
+from sheaf.reports.schemas import Report, ReportRequest, ReportResponse
 from sheaf.schemas import normalize_instant
 from sheaf.sync.timestamps import allocate_sync_timestamps
 
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
+
+
+def check_report_open(month: str, congregation: models.Congregation, now: datetime) -> None:
+    if not is_report_open(month, now, congregation.timezone):
+        raise ConflictError(ErrorCode.REPORT_NOT_OPEN, "A report opens on its month's last day.")
 
 
 async def lock_report(
@@ -28,8 +35,7 @@ async def lock_report(
     now: datetime,
 ) -> models.Report:
     """Return the report for writing. A new one is a draft that any edit replaces."""
-    if not is_report_open(month, now, congregation.timezone):
-        raise ConflictError(ErrorCode.REPORT_NOT_OPEN, "A report opens on its month's last day.")
+    check_report_open(month, congregation, now)
     [sync_timestamp] = await allocate_sync_timestamps(database, congregation.id, 1, now)
     stored_report = await database.scalar(
         select(models.Report)
@@ -47,17 +53,26 @@ async def lock_report(
     return report
 
 
+async def load_assistant_months(
+    database: AsyncSession, member_ids: Collection[UUID], months: Collection[str]
+) -> set[tuple[UUID, str]]:
+    """Return the (member id, month) pairs for which a member chose to serve as an assistant."""
+    result = await database.execute(
+        select(models.MonthSetting.member_id, models.MonthSetting.month).where(
+            models.MonthSetting.member_id.in_(member_ids),
+            models.MonthSetting.month.in_(months),
+            models.MonthSetting.assistant_goal_hours.is_not(None),
+            ~models.MonthSetting.deleted,
+        )
+    )
+    return {(member_id, month) for member_id, month in result}
+
+
 async def load_report_role(
     database: AsyncSession, member: models.Member, month: str
 ) -> ReportingRole:
-    is_assistant_month = exists().where(
-        models.MonthSetting.member_id == member.id,
-        models.MonthSetting.month == month,
-        models.MonthSetting.assistant_goal_hours.is_not(None),
-        ~models.MonthSetting.deleted,
-    )
-    result = await database.execute(select(is_assistant_month))
-    return get_report_role(member.role_history, month, result.scalar_one())
+    assistant_months = await load_assistant_months(database, [member.id], [month])
+    return get_report_role(member.role_history, month, bool(assistant_months))
 
 
 async def save_report(database: AsyncSession, member: models.Member, report: models.Report) -> None:
@@ -76,30 +91,3 @@ async def receive_report(
     outcome = merge_request(report, request, role, member.congregation, normalize_instant(now))
     await save_report(database, member, report)
     return ReportResponse(outcome=outcome, report=Report.model_validate(report))
-
-
-async def enter_report(
-    database: AsyncSession,
-    secretary: models.Member,
-    member: models.Member,
-    month: str,
-    figures: ReportFigures,
-    submitted_at: datetime | None,
-    now: datetime,
-) -> models.Report:
-    """Store the secretary's entry or correction, which replaces whatever is stored.
-
-    `submitted_at` is when the report was handed in. None keeps the stored time, or uses `now`.
-    """
-    now = normalize_instant(now)
-    role = await load_report_role(database, member, month)
-    report = await lock_report(database, member, secretary.congregation, month, now)
-    set_figures(report, figures, role)
-    report.prefilled_hours = None
-    report.entered_by = secretary
-    # The stored edit may come from a phone whose clock is ahead of the server's.
-    report.updated_at = max(now, report.updated_at + timedelta(milliseconds=1))
-    submitted_at = min(submitted_at or report.submitted_at or now, now)
-    set_submission_time(report, submitted_at, secretary.congregation, now)
-    await save_report(database, member, report)
-    return report
