@@ -2,11 +2,12 @@
 
 import secrets
 
-from fastapi import APIRouter
+from fastapi import APIRouter, status
 
 from dev.congregations import CongregationSeed, insert_congregation
 from dev.fakes import FakeClock, FakeMailer
-from sheaf.dependencies import Database, Now
+from sheaf.dependencies import Context, Database, Now
+from sheaf.jobs import run_all_jobs
 from sheaf.mailer import MailMessage
 from sheaf.members.schemas import Congregation, Member
 from sheaf.schemas import Instant, Schema
@@ -33,6 +34,11 @@ def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
     async def list_mail() -> list[MailMessage]:
         """Return every message since start-up, oldest first."""
         return mailer.messages
+
+    @router.post("/jobs/run", status_code=status.HTTP_204_NO_CONTENT)
+    async def run_jobs(context: Context) -> None:
+        """Run every scheduled job once, at the clock's time."""
+        await run_all_jobs(context)
 
     @router.post("/congregations")
     async def create_congregation(
