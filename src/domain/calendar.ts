@@ -5,6 +5,7 @@ import type { CalendarDate, Month } from './records';
 // where every day has 24 hours.
 
 export const MONTHS_PER_YEAR = 12;
+export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
 /** The date on a wall calendar in `timeZone` at the instant `now`. */

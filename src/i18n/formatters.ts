@@ -70,6 +70,8 @@ export interface Formatters {
   formatList(items: string[]): string;
   /** "2026–27" for the service year that starts in September 2026. */
   formatServiceYear(startYear: number): string;
+  /** "New York" for `America/New_York`. */
+  formatTimeZone(timeZone: string): string;
 }
 
 export function capitalize(text: string): string {
@@ -146,6 +148,7 @@ const getLocaleFormatters = memoize((locale: string): Formatters => {
     formatDuration: totalMinutes => formatDuration(t, totalMinutes),
     formatList: items => formatList(t, items),
     formatServiceYear: startYear => `${startYear}–${String(startYear + 1).slice(2)}`,
+    formatTimeZone: timeZone => timeZone.replace(/^.*\//, '').replaceAll('_', ' '),
   };
 });
 
