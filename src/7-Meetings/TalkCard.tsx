@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { Badge, type BadgeProps } from '../components/Badge';
+import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
+import { useSyncStateBadge } from '../components/useSyncStateBadge';
 import type { Stored, Talk } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/getErrorMessage';
@@ -14,13 +15,6 @@ import { SPACING } from '../theme';
 const DATE_COLUMN_WIDTH = 58;
 // With less room than this beside the date, the details wrap below it.
 const MIN_DETAILS_WIDTH = 120;
-
-const SYNC_BADGES = {
-  pending: { tone: 'warning', icon: 'cloud-upload-outline' },
-  conflict: { tone: 'neutral', icon: 'swap-horizontal' },
-  rejected: { tone: 'danger', icon: 'alert-circle-outline' },
-  deletionRejected: { tone: 'danger', icon: 'alert-circle-outline' },
-} satisfies Record<string, Omit<BadgeProps, 'label'>>;
 
 interface TalkCardProps {
   talk: Stored<Talk>;
@@ -34,11 +28,7 @@ export function TalkCard({ talk, timeZone, isNext, onPress }: TalkCardProps): Re
   const { formatInstant } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const speaker = talk.speaker || t('speakerUnknown');
-  const syncState = talk.deleted ? 'deletionRejected' : talk.syncState;
-  const badge =
-    syncState === 'synced'
-      ? null
-      : { ...SYNC_BADGES[syncState], label: t(`syncState.${syncState}`) };
+  const badge = useSyncStateBadge(talk.syncState);
   const rejectionReason =
     talk.syncState === 'rejected' ? getErrorMessage({ code: talk.rejectionCode }) : null;
   const accessibleParts = [

@@ -162,7 +162,7 @@ describe('for a secretary who was demoted while offline', () => {
 
     reconnectAsPublisher();
 
-    expect(await screen.findByLabelText(/Not shared, Only a secretary/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/not accepted, Only a secretary/)).toBeOnTheScreen();
   });
 
   test('lists a talk again if its deletion is refused', async () => {
@@ -174,7 +174,7 @@ describe('for a secretary who was demoted while offline', () => {
     reconnectAsPublisher();
 
     expect(
-      await screen.findByLabelText(/^Lessons from the harvest.*Not deleted/),
+      await screen.findByLabelText(/^Lessons from the harvest.*not accepted/),
     ).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { HistoryScreen } from '../5-History/HistoryScreen';
+import { MonthDetailScreen } from '../5-History/MonthDetailScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
 import { useAppSelector } from '../state/hooks';
@@ -32,10 +34,12 @@ export function RootStack(): ReactElement {
       {isSignedIn && (
         <Stack.Group screenOptions={SECTION_OPTIONS} screenLayout={renderSectionLayout}>
           <Stack.Screen name="Home" component={LaunchScreen} />
+          <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="Meetings" component={MeetingsScreen} />
           {isSecretary && <Stack.Screen name="Secretary" component={LaunchScreen} />}
         </Stack.Group>
       )}
+      {isSignedIn && <Stack.Screen name="MonthDetail" component={MonthDetailScreen} />}
       {isSignedIn && isSecretary && <Stack.Screen name="TalkForm" component={TalkFormScreen} />}
       {!isSignedIn && <Stack.Screen name="SignIn" component={LaunchScreen} />}
     </Stack.Navigator>

@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { getDayOfMonth } from '../domain/calendar';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import type { CalendarDate, LogEntry } from '../domain/records';
+import { useFormatters } from '../i18n/formatters';
+import { createThemedStyles, RADIUS, stateStyles, TOUCH_TARGET, type ColorName } from '../theme';
+
+export const DAY_GAP = 4;
+// Seven days share the width, so their text grows less than other text.
+const MAX_FONT_SCALE = 1.3;
+
+interface CalendarDayProps {
+  date: CalendarDate;
+  today: CalendarDate;
+  entries: LogEntry[];
+  hasUnit: boolean;
+  onSelect?(date: CalendarDate): void;
+}
+
+function getTextColor({ date, today, entries }: CalendarDayProps): ColorName {
+  if (date === today) {
+    return 'onAccent';
+  }
+  if (entries.length > 0) {
+    return 'accent';
+  }
+  return date > today ? 'textMuted' : 'text';
+}
+
+export function CalendarDay(props: CalendarDayProps): ReactElement {
+  const { date, today, entries, hasUnit, onSelect } = props;
+  const { t } = useTranslation('history');
+  const { formatDate, formatDuration, formatHours, formatNumber } = useFormatters();
+  const styles = useStyles();
+  const color = getTextColor(props);
+  const isActive = entries.length > 0;
+  const minutes = entries.reduce((sum, entry) => sum + entry.minutes, 0);
+  const hours = minutes / MINUTES_PER_HOUR;
+
+  function getLabel(): string {
+    const dateText = formatDate(date, 'weekdayDayMonth');
+    if (!isActive) {
+      return t('calendar.emptyDay', { date: dateText });
+    }
+    const count = entries.reduce((sum, entry) => sum + entry.returnVisits, 0);
+    const activity =
+      minutes > 0 ? formatDuration(minutes) : t('entries.returnVisitCount', { count });
+    return t('calendar.activeDay', { date: dateText, activity });
+  }
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={getLabel()}
+      disabled={!onSelect || date > today}
+      hitSlop={DAY_GAP / 2}
+      onPress={() => onSelect?.(date)}
+      style={({ pressed }) => [
+        styles.day,
+        isActive && styles.active,
+        date === today && styles.today,
+        pressed && stateStyles.pressed,
+      ]}
+    >
+      <AppText
+        variant={isActive ? 'action' : 'secondary'}
+        color={color}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+      >
+        {getDayOfMonth(date)}
+      </AppText>
+      {minutes > 0 && (
+        <AppText
+          variant="caption"
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        >
+          {hasUnit ? formatHours(hours) : formatNumber(hours)}
+        </AppText>
+      )}
+      {isActive && minutes === 0 && <Icon name="people" size={14} color={color} />}
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  day: {
+    flex: 1,
+    minHeight: TOUCH_TARGET - DAY_GAP,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+  active: { backgroundColor: colors.accentSurface },
+  today: { backgroundColor: colors.accent },
+}));

@@ -1,0 +1,74 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Card } from '../components/Card';
+import { Divider } from '../components/Divider';
+import { MonthBarChart } from '../components/MonthBarChart';
+import { Statistic, StatisticRow } from '../components/Statistic';
+import { getMonthOfDate } from '../domain/calendar';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import type { RecentMonths } from '../domain/history';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { useToday } from '../state/hooks';
+import { SPACING } from '../theme';
+
+export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
+  const { t } = useTranslation('history');
+  const { formatHours, formatMonth, formatNumber } = useFormatters();
+  const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(useToday()));
+  const { months, totalMinutes, averageMinutes, returnVisits } = recentMonths;
+  const selected = months.find(({ month }) => month === selectedMonth);
+
+  return (
+    <Card>
+      <View style={styles.header}>
+        <AppText role="heading" variant="bodyStrong">
+          {t('recent.title')}
+        </AppText>
+        {selected && (
+          <AppText variant="secondary" color="textMuted">
+            {`${capitalize(formatMonth(selected.month, 'monthShort'))} · `}
+            <AppText variant="secondaryStrong" color="accent">
+              {formatHours(selected.countedMinutes / MINUTES_PER_HOUR)}
+            </AppText>
+            {selected.goalHours !== null && ` · ${t('recent.goal', { hours: selected.goalHours })}`}
+          </AppText>
+        )}
+      </View>
+      <MonthBarChart
+        label={t('recent.chartLabel')}
+        bars={months.map(({ month, countedMinutes }) => ({
+          month,
+          value: countedMinutes / MINUTES_PER_HOUR,
+        }))}
+        goal={selected?.goalHours}
+        selectedMonth={selectedMonth}
+        onSelect={setSelectedMonth}
+        formatValue={formatHours}
+      />
+      <Divider />
+      <StatisticRow>
+        <Statistic
+          label={t('statistics.hours')}
+          value={formatNumber(totalMinutes / MINUTES_PER_HOUR)}
+        />
+        <Statistic
+          label={t('statistics.average')}
+          value={averageMinutes === null ? '–' : formatNumber(averageMinutes / MINUTES_PER_HOUR, 1)}
+        />
+        <Statistic label={t('statistics.returnVisits')} value={formatNumber(returnVisits)} />
+      </StatisticRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { ErrorState } from '../components/ErrorState';
+import { ScreenScroll } from '../components/ScreenScroll';
+import { StackScreen } from '../components/StackScreen';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import type { ScreenProps } from '../navigation/routes';
+import { useListMonthEntriesQuery } from '../state/logEntryEndpoints';
+import { useMonthSummary } from '../state/monthSummaryHooks';
+import { MonthDetail } from './MonthDetail';
+
+export function MonthDetailScreen({ route }: ScreenProps<'MonthDetail'>): ReactElement {
+  const { month } = route.params;
+  const { formatMonth } = useFormatters();
+  const { data: summary, ...summaryQuery } = useMonthSummary(month);
+  const { currentData: entries, ...entriesQuery } = useListMonthEntriesQuery(month);
+  const error = summaryQuery.error ?? entriesQuery.error;
+
+  function refetchQueries(): void {
+    summaryQuery.refetch();
+    entriesQuery.refetch();
+  }
+
+  return (
+    <StackScreen title={capitalize(formatMonth(month, 'monthYear'))}>
+      {error ? (
+        <ScreenScroll>
+          <ErrorState
+            icon="alert-outline"
+            message={getErrorMessage(error)}
+            onRetry={refetchQueries}
+          />
+        </ScreenScroll>
+      ) : (
+        summary && entries && <MonthDetail summary={summary} entries={entries} />
+      )}
+    </StackScreen>
+  );
+}

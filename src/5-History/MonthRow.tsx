@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../components/ListRow';
+import { ReportStateBadge } from '../components/ReportStateBadge';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import { getCountedFigures } from '../domain/history';
+import type { MonthSummary } from '../domain/monthSummary';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { getParticipationKey } from './getParticipationKey';
+
+export function MonthRow({ summary }: { summary: MonthSummary }): ReactElement {
+  const { t } = useTranslation('history');
+  const { formatHours, formatMonth } = useFormatters();
+  const navigation = useNavigation();
+  const { month, countedMinutes } = summary;
+  const { returnVisits, studies } = getCountedFigures(summary);
+  const figures = [
+    countedMinutes > 0
+      ? formatHours(countedMinutes / MINUTES_PER_HOUR)
+      : t(`participation.${getParticipationKey(summary)}`),
+    returnVisits > 0 && t('visitCount', { count: returnVisits }),
+    studies > 0 && t('studyCount', { count: studies }),
+  ];
+  return (
+    <ListRow
+      title={capitalize(formatMonth(month))}
+      subtitle={figures.filter(Boolean).join(' · ')}
+      trailing={<ReportStateBadge summary={summary} />}
+      onPress={() => navigation.navigate('MonthDetail', { month })}
+    />
+  );
+}
