@@ -1,4 +1,5 @@
 import { configure } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import mockSafeAreaContext from 'react-native-safe-area-context/jest/mock';
 import { WebSocket } from 'ws';
 import { runCleanupTasks } from './cleanup';
@@ -9,5 +10,8 @@ Object.assign(globalThis, { WebSocket });
 jest.mock('react-native-safe-area-context', () => mockSafeAreaContext);
 
 configure({ asyncUtilTimeout: 15_000 });
+
+// With reduced motion, no animation frame updates a component after a test's last action.
+jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
 afterEach(runCleanupTasks);

@@ -20,6 +20,7 @@ const DEFAULT_ICONS: Record<Tone, IconName> = {
 };
 
 interface NoticeProps {
+  title?: string;
   message: string;
   /** Screen readers announce a `danger` notice when it appears. */
   tone?: Tone;
@@ -28,6 +29,7 @@ interface NoticeProps {
 
 /** One tinted sentence: a hint, a warning or the reason that a form failed. */
 export function Notice({
+  title,
   message,
   tone = 'accent',
   icon = DEFAULT_ICONS[tone],
@@ -47,9 +49,16 @@ export function Notice({
   return (
     <View accessible role={isAlert ? 'alert' : 'note'} style={[styles.notice, { backgroundColor }]}>
       <Icon name={icon} color={color} />
-      <AppText color={color} style={styles.message}>
-        {message}
-      </AppText>
+      <View style={styles.text}>
+        {Boolean(title) && (
+          <AppText variant="bodyStrong" color={color}>
+            {title}
+          </AppText>
+        )}
+        <AppText variant={title ? 'secondary' : 'body'} color={color}>
+          {message}
+        </AppText>
+      </View>
     </View>
   );
 }
@@ -63,5 +72,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,
   },
-  message: { flex: 1 },
+  text: { flex: 1 },
 });

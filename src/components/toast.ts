@@ -1,5 +1,6 @@
 import { AccessibilityInfo } from 'react-native';
 import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 
 const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 8000;
@@ -35,6 +36,11 @@ export function showSuccessToast(message: string): void {
 
 export function showErrorToast(message: string): void {
   showToast(message, { type: 'error', visibilityTime: LONG_DURATION_MS });
+}
+
+/** Shows the translated message of a `Failure` or any other caught value. */
+export function showFailureToast(failure: unknown): void {
+  showErrorToast(getErrorMessage(failure));
 }
 
 export function showUndoToast(message: string, onUndo: () => void): void {

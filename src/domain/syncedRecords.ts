@@ -50,3 +50,8 @@ export function getEditTimestamp(now: Date, previousUpdatedAt?: Instant): Instan
 export function isDeleted(record: SyncedRecord): boolean {
   return 'deleted' in record && record.deleted;
 }
+
+/** Whether only this phone has the record's content. A conflicting row holds the server's copy. */
+export function isUnsent({ record }: TypedRecord): boolean {
+  return record.syncState === 'pending' || record.syncState === 'rejected';
+}

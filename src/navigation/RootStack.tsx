@@ -4,6 +4,16 @@ import { HistoryScreen } from '../5-History/HistoryScreen';
 import { MonthDetailScreen } from '../5-History/MonthDetailScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
+import { SignInCodeScreen } from '../1-Sign-In/SignInCodeScreen';
+import { SignInLinkScreen } from '../1-Sign-In/SignInLinkScreen';
+import { SignInScreen } from '../1-Sign-In/SignInScreen';
+import { AboutScreen } from '../9-Settings/AboutScreen';
+import { AccessDeniedScreen } from '../9-Settings/AccessDeniedScreen';
+import { AccountScreen } from '../9-Settings/AccountScreen';
+import { LocalDataScreen } from '../9-Settings/LocalDataScreen';
+import { PasswordScreen } from '../9-Settings/PasswordScreen';
+import { SettingsScreen } from '../9-Settings/SettingsScreen';
+import { SyncStatusScreen } from '../9-Settings/SyncStatusScreen';
 import { useAppSelector } from '../state/hooks';
 import { selectSessionStatus } from '../state/sessionSlice';
 import { BottomBar } from './BottomBar';
@@ -28,6 +38,7 @@ export function RootStack(): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const isSignedIn = status === 'signedIn';
   const isSecretary = useAppSelector(state => state.session.profile?.member.role === 'secretary');
+  const token = useAppSelector(state => state.session.token);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -41,7 +52,28 @@ export function RootStack(): ReactElement {
       )}
       {isSignedIn && <Stack.Screen name="MonthDetail" component={MonthDetailScreen} />}
       {isSignedIn && isSecretary && <Stack.Screen name="TalkForm" component={TalkFormScreen} />}
-      {!isSignedIn && <Stack.Screen name="SignIn" component={LaunchScreen} />}
+      {isSignedIn && (
+        <Stack.Group>
+          <Stack.Screen name="Settings" component={SettingsScreen} />
+          <Stack.Screen name="Account" component={AccountScreen} />
+          <Stack.Screen name="Password" component={PasswordScreen} />
+          <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        </Stack.Group>
+      )}
+      {status === 'accessDenied' ? (
+        <Stack.Screen name="AccessDenied" component={AccessDeniedScreen} />
+      ) : (
+        !isSignedIn && (
+          <Stack.Screen name="SignIn" component={SignInScreen} navigationKey={status} />
+        )
+      )}
+      {status === 'expired' && <Stack.Screen name="LocalData" component={LocalDataScreen} />}
+      {/* Every session offers these screens. The key closes them when the session changes. */}
+      <Stack.Group navigationKey={`${status}:${token}`}>
+        <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+        <Stack.Screen name="SignInLink" component={SignInLinkScreen} />
+        <Stack.Screen name="About" component={AboutScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

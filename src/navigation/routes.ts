@@ -4,8 +4,10 @@ import type { CalendarDate, Month } from '../domain/records';
 /** Every screen and its parameters. */
 export type RouteParams = {
   SignIn: undefined;
+  SignInCode: { congregationCode: string; email: string } | undefined;
   SignInLink: { token?: string };
   AccessDenied: undefined;
+  LocalData: undefined;
 
   Home: undefined;
   ServiceYear: undefined;
@@ -25,6 +27,9 @@ export type RouteParams = {
   Secretary: undefined;
 
   Settings: undefined;
+  Account: undefined;
+  Password: undefined;
+  About: undefined;
   SyncStatus: undefined;
 };
 

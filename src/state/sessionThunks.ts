@@ -46,7 +46,7 @@ export function startSession({
   ...profile
 }: Schemas['SignInResponse']): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
-    dispatch(revokeCurrentToken());
+    dispatch(revokeToken(getState().session.token));
     if (getState().session.profile?.member.id !== profile.member.id) {
       await dispatch(eraseLocalData());
       context.database = await createDatabase(context.services);
@@ -66,8 +66,8 @@ export function updateProfile(changes: Partial<Profile>): AppThunk<Promise<void>
 }
 
 export function signOut(): AppThunk<Promise<void>> {
-  return dispatch => {
-    dispatch(revokeCurrentToken());
+  return (dispatch, getState) => {
+    dispatch(revokeToken(getState().session.token));
     return dispatch(eraseLocalData());
   };
 }
@@ -95,9 +95,8 @@ export function eraseLocalData(): AppThunk<Promise<void>> {
 }
 
 /** Signing out must work offline, so nothing waits for this request or depends on its result. */
-function revokeCurrentToken(): AppThunk<void> {
-  return (_dispatch, getState, { services }) => {
-    const { token } = getState().session;
+export function revokeToken(token: string | null): AppThunk<void> {
+  return (_dispatch, _getState, { services }) => {
     if (token) {
       createApiClient(services.apiUrl, { token })
         .post('/auth/logout')

@@ -9,6 +9,8 @@ export type Appearance = 'dark' | 'light' | 'system';
 export interface Settings {
   /** Null follows the phone's language. */
   language: Language | null;
+  /** The language that this phone last sent to the server. */
+  syncedLanguage: Language | null;
   appearance: Appearance;
   reportReminder: { enabled: boolean; daysBefore: number };
   visitReminder: { enabled: boolean };
@@ -18,6 +20,7 @@ const STORAGE_KEY = 'settings';
 
 const DEFAULT_SETTINGS: Settings = {
   language: null,
+  syncedLanguage: null,
   appearance: 'dark',
   reportReminder: { enabled: true, daysBefore: 3 },
   visitReminder: { enabled: false },

@@ -17,6 +17,7 @@ import { localApi } from './localApi';
 import { serverApi } from './serverApi';
 import { sessionClosed, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
+import { signInSlice } from './signInSlice';
 import { syncSlice } from './syncSlice';
 import { runSyncCycle } from './syncThunks';
 
@@ -24,6 +25,7 @@ const rootReducer = combineSlices(
   clockSlice,
   sessionSlice,
   settingsSlice,
+  signInSlice,
   syncSlice,
   localApi,
   serverApi,

@@ -5,6 +5,7 @@ import { saveLastSyncedAt } from '../sync/pullCursor';
 import { runSync } from '../sync/runSync';
 import { getDatabase } from './AppContext';
 import { tablesChanged } from './localApi';
+import { syncMailLanguage } from './mailLanguage';
 import { getSessionClient } from './sessionClient';
 import { profileChanged } from './sessionSlice';
 import type { AppThunk } from './store';
@@ -41,6 +42,7 @@ export function runSyncCycle(signal: AbortSignal): AppThunk<ReturnType<SyncCycle
           }
         },
       });
+      await dispatch(syncMailLanguage(signal));
       dispatch(cycleEnded(null));
       return 'done';
     } catch (error) {

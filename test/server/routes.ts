@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { Hono } from 'hono';
 import type { Schemas } from '../../src/api/schemas';
 import type { Talk } from '../../src/domain/records';
@@ -44,14 +44,16 @@ function addSignInRoutes(app: Hono, server: InMemoryServer): void {
     return signIn(email.trim().toLowerCase() === server.member.email && password === server.password);
   });
   app.post('/auth/magic', context => {
-    server.signInToken = randomUUID();
+    server.signInToken = randomBytes(8).toString('hex');
     return context.body(null, 202);
   });
   app.post('/auth/verify', async context => {
     const { token } = await context.req.json<{ token: string }>();
-    const response = signIn(token === server.signInToken);
+    if (token !== server.signInToken) {
+      return buildErrorResponse(401, 'invalid_link');
+    }
     server.signInToken = null;
-    return response;
+    return signIn(true);
   });
 }
 

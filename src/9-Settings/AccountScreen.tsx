@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Avatar } from '../components/Avatar';
+import { ListGroup } from '../components/ListGroup';
+import { ListRow } from '../components/ListRow';
+import { ScreenScroll } from '../components/ScreenScroll';
+import { SectionHeader } from '../components/SectionHeader';
+import { StackScreen } from '../components/StackScreen';
+import { useFormatters } from '../i18n/formatters';
+import type { ScreenProps } from '../navigation/routes';
+import { useProfile } from '../state/hooks';
+import { SPACING } from '../theme';
+
+export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
+  const { t } = useTranslation(['settings', 'common']);
+  const { formatHours } = useFormatters();
+  const { member, congregation } = useProfile();
+  return (
+    <StackScreen title={t('account.title')}>
+      <ScreenScroll>
+        <View style={styles.identity}>
+          <Avatar name={member.displayName} size={76} />
+          <AppText variant="statistic" isCentered style={styles.name}>
+            {member.displayName}
+          </AppText>
+        </View>
+        <ListGroup>
+          <ListRow icon="mail-outline" title={t('account.email')} subtitle={member.email} />
+          <ListRow
+            icon="key-outline"
+            title={member.hasPassword ? t('password.change') : t('password.set')}
+            subtitle={member.hasPassword ? undefined : t('password.setHint')}
+            onPress={() => navigation.navigate('Password')}
+          />
+        </ListGroup>
+        <SectionHeader title={t('account.membership')} />
+        <ListGroup>
+          <ListRow
+            icon="business-outline"
+            title={congregation.name}
+            subtitle={t('account.congregationCode', { code: congregation.code })}
+          />
+          <ListRow
+            icon="person-outline"
+            title={t('account.role')}
+            value={t(`common:roles.${member.role}`)}
+          />
+          {member.role !== member.reportingRole && (
+            <ListRow
+              icon="document-text-outline"
+              title={t('account.reportingRole')}
+              value={t(`common:roles.${member.reportingRole}`)}
+            />
+          )}
+          {member.monthlyGoalHours ? (
+            <ListRow
+              icon="flag-outline"
+              title={t('account.goal')}
+              value={formatHours(member.monthlyGoalHours)}
+            />
+          ) : null}
+          {member.groupName !== null && (
+            <ListRow icon="people-outline" title={t('account.group')} value={member.groupName} />
+          )}
+        </ListGroup>
+        <AppText variant="secondary" color="textMuted" isCentered>
+          {t('account.hint')}
+        </AppText>
+      </ScreenScroll>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
+  name: { alignSelf: 'stretch' },
+});

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmationSheet } from '../components/ConfirmationSheet';
+import { showFailureToast } from '../components/toast';
+import { isUnsent } from '../domain/syncedRecords';
+import { describeUnsentRecords } from '../i18n/describeUnsentRecords';
+import { useAppDispatch } from '../state/hooks';
+import { signOut } from '../state/sessionThunks';
+import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
+
+export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation(['settings', 'sync']);
+  const dispatch = useAppDispatch();
+  const { data: records = [], isLoading } = useListUnsyncedRecordsQuery();
+  const unsentRecords = records.filter(isUnsent);
+  const hasUnsentRecords = unsentRecords.length > 0;
+
+  return (
+    <ConfirmationSheet
+      isVisible={!isLoading}
+      isDestructive
+      icon={hasUnsentRecords ? 'cloud-offline-outline' : 'log-out-outline'}
+      title={
+        hasUnsentRecords
+          ? t('sync:unsent.title', { count: unsentRecords.length })
+          : t('signOut.title')
+      }
+      message={
+        hasUnsentRecords
+          ? t('signOut.unsentMessage', { changes: describeUnsentRecords(unsentRecords) })
+          : t('signOut.message')
+      }
+      cancelLabel={t('signOut.cancel')}
+      confirmLabel={t('signOut.confirm')}
+      onConfirm={() => dispatch(signOut()).catch(showFailureToast)}
+      onCancel={onClose}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import { RECORD_TYPES } from '../domain/syncedRecords';
+import type { Transaction } from './Database';
+import { findProfile } from './profileRepository';
+import { selectRecords } from './recordRepository';
+
+/** Reads every table, decrypted, under its name in the schema. */
+export async function readAllTables(transaction: Transaction): Promise<Record<string, unknown>> {
+  const tables: Record<string, unknown> = { profile: await findProfile(transaction) };
+  for (const type of RECORD_TYPES) {
+    tables[type] = await selectRecords(transaction, type);
+  }
+  return tables;
+}
