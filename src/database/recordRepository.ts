@@ -87,14 +87,21 @@ export async function saveLocalEdit<Type extends RecordType>(
 ): Promise<Stored<RecordByType[Type]>> {
   const edit = fields as RecordByType[Type];
   const previous = await findRecord(transaction, type, getRecordKey(edit));
-  const syncColumns: Stored<{ updatedAt: Instant }> = {
-    updatedAt: getEditTimestamp(now, previous?.updatedAt),
+  const record = { ...edit, ...getPendingColumns(now, previous?.updatedAt) };
+  await upsertRecords(transaction, type, [record]);
+  return record;
+}
+
+/** The sync columns of an edit that replaces the version stamped `previousUpdatedAt`. */
+export function getPendingColumns(
+  now: Date,
+  previousUpdatedAt?: Instant,
+): Stored<{ updatedAt: Instant }> {
+  return {
+    updatedAt: getEditTimestamp(now, previousUpdatedAt),
     syncState: 'pending',
     rejectionCode: null,
   };
-  const record = { ...edit, ...syncColumns };
-  await upsertRecords(transaction, type, [record]);
-  return record;
 }
 
 function mapEncryptedField(type: RecordType, row: Row, transform: (text: string) => string): Row {

@@ -74,6 +74,7 @@ export const contacts = sqliteTable(
   },
   table => [
     index('contacts_by_status').on(table.status, table.deleted, table.id),
+    index('contacts_by_photo').on(table.photoId),
     index('contacts_unsynced').on(table.syncState).where(IS_UNSYNCED),
   ],
 );
@@ -94,6 +95,19 @@ export const visits = sqliteTable(
     index('visits_by_date').on(table.deleted, table.date),
     index('visits_unsynced').on(table.syncState).where(IS_UNSYNCED),
   ],
+);
+
+/** The images that `contacts.photoId` references, apart so that no list query reads them. */
+export const photos = sqliteTable(
+  'photos',
+  {
+    id: text().primaryKey(),
+    syncState: syncColumns.syncState,
+    rejectionCode: syncColumns.rejectionCode,
+    // The last column, because SQLite reads through a long value to reach the columns after it.
+    base64: text('base64').notNull(),
+  },
+  table => [index('photos_by_sync_state').on(table.syncState)],
 );
 
 export const monthSettings = sqliteTable('month_settings', {

@@ -9,7 +9,7 @@ import { createQueryFunction, type QueryFunction } from './queryFunction';
 import { selectProfile } from './sessionSlice';
 
 /** A query provides the tags of the tables that it reads. A write or a pull invalidates them. */
-const TABLE_TAGS = [...RECORD_TYPES, 'timer'] as const;
+const TABLE_TAGS = [...RECORD_TYPES, 'photos', 'timer'] as const;
 
 export type TableTag = (typeof TABLE_TAGS)[number];
 

@@ -23,14 +23,16 @@ export function runSyncCycle(signal: AbortSignal): AppThunk<ReturnType<SyncCycle
     if (!session.token || !sync.isOnline) {
       return 'done';
     }
-    const { clock, settingsStorage } = context.services;
+    const { clock, files, settingsStorage } = context.services;
     dispatch(cycleStarted());
     try {
       await runSync({
         api: dispatch(getSessionClient()),
         database: getDatabase(context),
         settingsStorage,
+        files,
         signal,
+        hasQueuedCycle: () => context.syncScheduler.hasQueuedCycle(),
         onTablesChanged: tables => dispatch(tablesChanged(tables)),
         onProfileChanged: profile => dispatch(profileChanged(profile)),
         onPagePulled: recordCount => dispatch(pagePulled(recordCount)),

@@ -20,6 +20,10 @@ export class SyncScheduler {
     return this.queuedCycle;
   }
 
+  hasQueuedCycle(): boolean {
+    return this.queuedCycle !== null;
+  }
+
   /** Aborts the running cycle, the queued one and the scheduled retry. */
   abortCycles(): void {
     clearTimeout(this.retryTimer);

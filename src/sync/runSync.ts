@@ -8,12 +8,14 @@ import { pullChanges } from './pullChanges';
 import { isBatchRecord, pushBatch } from './pushBatch';
 import { pushRecord } from './pushRecord';
 import { splitIntoBatches } from './splitIntoBatches';
+import { syncPhotos } from './syncPhotos';
 
 /** Runs one cycle. If it rejects, whatever the server has not answered is still pending. */
 export async function runSync(context: SyncContext): Promise<void> {
   await pushChanges(context);
   await pullChanges(context);
   await context.onPullCompleted();
+  await syncPhotos(context);
 }
 
 async function pushChanges(context: SyncContext): Promise<void> {

@@ -1,6 +1,7 @@
 // The in-memory server's rules for pushed records and reports.
 import { randomUUID } from 'node:crypto';
 import type { Schemas } from '../../src/api/schemas';
+import { toVisitTombstone } from '../../src/domain/contacts';
 import { isPastDeadline, isReportOpen } from '../../src/domain/deadlines';
 import { MAX_MINUTES_PER_DAY } from '../../src/domain/limits';
 import type { Congregation, Contact, LogEntry, Report, Visit } from '../../src/domain/records';
@@ -48,10 +49,6 @@ function pushVisit(store: RecordStore, visit: Visit): Verdict {
     return { outcome: 'rejected', code: 'contact_not_found' };
   }
   return { outcome: store.mergeRecord('visits', contact.deleted ? toVisitTombstone(visit) : visit), code: null };
-}
-
-function toVisitTombstone(visit: Visit): Visit {
-  return { ...visit, topic: '', note: null, deleted: true };
 }
 
 /** Returns null if the report's month has not opened. */

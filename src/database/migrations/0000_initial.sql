@@ -13,6 +13,7 @@ CREATE TABLE `contacts` (
 );
 --> statement-breakpoint
 CREATE INDEX `contacts_by_status` ON `contacts` (`status`,`deleted`,`id`);--> statement-breakpoint
+CREATE INDEX `contacts_by_photo` ON `contacts` (`photo_id`);--> statement-breakpoint
 CREATE INDEX `contacts_unsynced` ON `contacts` (`sync_state`) WHERE sync_state <> 'synced';--> statement-breakpoint
 CREATE TABLE `log_entries` (
 	`id` text PRIMARY KEY NOT NULL,
@@ -39,6 +40,14 @@ CREATE TABLE `month_settings` (
 	`deleted` integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `photos` (
+	`id` text PRIMARY KEY NOT NULL,
+	`sync_state` text NOT NULL,
+	`rejection_code` text,
+	`base64` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `photos_by_sync_state` ON `photos` (`sync_state`);--> statement-breakpoint
 CREATE TABLE `profile` (
 	`member_id` text PRIMARY KEY NOT NULL,
 	`member` text NOT NULL,
