@@ -2,6 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
 import { HistoryScreen } from '../5-History/HistoryScreen';
 import { MonthDetailScreen } from '../5-History/MonthDetailScreen';
+import { ContactDetailScreen } from '../6-Return-Visits/ContactDetailScreen';
+import { ContactFormScreen } from '../6-Return-Visits/ContactFormScreen';
+import { ReturnVisitsScreen } from '../6-Return-Visits/ReturnVisitsScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
 import { SignInCodeScreen } from '../1-Sign-In/SignInCodeScreen';
@@ -46,11 +49,14 @@ export function RootStack(): ReactElement {
         <Stack.Group screenOptions={SECTION_OPTIONS} screenLayout={renderSectionLayout}>
           <Stack.Screen name="Home" component={LaunchScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
+          <Stack.Screen name="ReturnVisits" component={ReturnVisitsScreen} />
           <Stack.Screen name="Meetings" component={MeetingsScreen} />
           {isSecretary && <Stack.Screen name="Secretary" component={LaunchScreen} />}
         </Stack.Group>
       )}
       {isSignedIn && <Stack.Screen name="MonthDetail" component={MonthDetailScreen} />}
+      {isSignedIn && <Stack.Screen name="ContactDetail" component={ContactDetailScreen} />}
+      {isSignedIn && <Stack.Screen name="ContactForm" component={ContactFormScreen} />}
       {isSignedIn && isSecretary && <Stack.Screen name="TalkForm" component={TalkFormScreen} />}
       {isSignedIn && (
         <Stack.Group>

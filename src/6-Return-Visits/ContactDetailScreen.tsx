@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+import { AppText } from '../components/AppText';
+import { IconButton } from '../components/IconButton';
+import { StackScreen } from '../components/StackScreen';
+import { useScrollProps } from '../components/useScrollProps';
+import type { Visit } from '../domain/records';
+import type { ScreenProps } from '../navigation/routes';
+import { useSyncRefresh } from '../state/useSyncRefresh';
+import { useFindContactWithVisitsQuery } from '../state/visitEndpoints';
+import { AddVisitSheet } from './AddVisitSheet';
+import { ContactFallbackScreen } from './ContactFallbackScreen';
+import { ContactOverview } from './ContactOverview';
+import { DeleteContactButton } from './DeleteContactButton';
+import { EditVisitSheet } from './EditVisitSheet';
+import { VisitRow } from './VisitRow';
+
+export function ContactDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'ContactDetail'>): ReactElement {
+  const { t } = useTranslation(['visits', 'common']);
+  const { contactId } = route.params;
+  const { currentData, error, refetch } = useFindContactWithVisitsQuery(contactId);
+  const scrollProps = useScrollProps(useSyncRefresh());
+  const [isAddingVisit, setIsAddingVisit] = useState(false);
+  const [editedVisit, setEditedVisit] = useState<Visit | null>(null);
+
+  // An open sheet outlives a deletion on another phone, so that its text is not lost unannounced.
+  const sheets = (
+    <>
+      {isAddingVisit && (
+        <AddVisitSheet
+          contactId={contactId}
+          plannedDate={currentData?.contact.nextVisitAt ?? null}
+          onClose={() => setIsAddingVisit(false)}
+        />
+      )}
+      {editedVisit && <EditVisitSheet visit={editedVisit} onClose={() => setEditedVisit(null)} />}
+    </>
+  );
+
+  function openContactForm(): void {
+    navigation.navigate('ContactForm', { contactId });
+  }
+
+  return (
+    <>
+      {currentData ? (
+        <StackScreen
+          actions={
+            <>
+              <IconButton
+                icon="create-outline"
+                label={t('common:actions.edit')}
+                onPress={openContactForm}
+              />
+              <DeleteContactButton
+                contact={currentData.contact}
+                visitCount={currentData.visits.length}
+              />
+            </>
+          }
+        >
+          <FlatList
+            {...scrollProps}
+            data={currentData.visits}
+            initialNumToRender={6}
+            ListHeaderComponent={
+              <ContactOverview
+                contact={currentData.contact}
+                onAddVisit={() => setIsAddingVisit(true)}
+                onEdit={openContactForm}
+              />
+            }
+            ListEmptyComponent={<AppText color="textMuted">{t('detail.noVisits')}</AppText>}
+            renderItem={({ item: visit, index }) => (
+              <VisitRow
+                visit={visit}
+                isLast={index === currentData.visits.length - 1}
+                onPress={() => setEditedVisit(visit)}
+              />
+            )}
+          />
+        </StackScreen>
+      ) : (
+        <ContactFallbackScreen isDeleted={currentData === null} error={error} onRetry={refetch} />
+      )}
+      {sheets}
+    </>
+  );
+}

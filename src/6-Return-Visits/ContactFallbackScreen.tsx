@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../components/EmptyState';
+import { ErrorState } from '../components/ErrorState';
+import { ScreenScroll } from '../components/ScreenScroll';
+import { StackScreen } from '../components/StackScreen';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+
+interface ContactFallbackScreenProps {
+  isDeleted: boolean;
+  error: unknown;
+  onRetry(): unknown;
+}
+
+/** Stands in for a screen whose contact is loading, failed to load or is deleted. */
+export function ContactFallbackScreen({
+  isDeleted,
+  error,
+  onRetry,
+}: ContactFallbackScreenProps): ReactElement {
+  const { t } = useTranslation(['visits', 'common']);
+  const navigation = useNavigation();
+  return (
+    <StackScreen>
+      <ScreenScroll>
+        {Boolean(error) && (
+          <ErrorState
+            icon="alert-circle-outline"
+            message={getErrorMessage(error)}
+            onRetry={onRetry}
+          />
+        )}
+        {isDeleted && !error && (
+          <EmptyState
+            icon="person-remove-outline"
+            title={t('detail.missingTitle')}
+            message={t('detail.missingMessage')}
+            action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
+            actionVariant="outline"
+          />
+        )}
+      </ScreenScroll>
+    </StackScreen>
+  );
+}
