@@ -16,6 +16,7 @@ from sheaf.congregations.schemas import NewCongregation, NewSecretary
 from sheaf.context import AppContext, create_context
 from sheaf.domain.enums import Language
 from sheaf.errors import ApiError
+from sheaf.key_rotation import reencrypt_database
 from sheaf.mail.smtp import SmtpMailer
 from sheaf.members.invitations import can_invite_member, send_invitation
 from sheaf.migrations import upgrade_database
@@ -128,5 +129,16 @@ def set_secretary(
                 raise typer.BadParameter(f"No congregation has code {code}.", param_hint="--code")
             member = await service.appoint_secretary(database, congregation, secretary, now)
         await invite_secretary(context, member)
+
+    run_with_context(run_command)
+
+
+@cli.command()
+def rotate_keys() -> None:
+    """Re-encrypt all data with the first of ENCRYPTION_KEYS. Restart the server with it first."""
+
+    async def run_command(context: AppContext) -> None:
+        row_count = await reencrypt_database(context.session_factory)
+        typer.echo(f"Re-encrypted {row_count} rows. Only older backups still need the other keys.")
 
     run_with_context(run_command)

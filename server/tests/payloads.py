@@ -1,6 +1,9 @@
 """Builds valid request bodies, and calls the sync routes. Keyword arguments override fields."""
 
+from io import BytesIO
 from uuid import uuid4
+
+from PIL import Image
 
 EARLIER = "2026-04-10T09:00:00.000Z"
 UPDATED_AT = "2026-04-10T10:00:00.000Z"
@@ -114,3 +117,14 @@ def get_outcome(push_response, record):
     key = record.get("id") or record["month"]
     [result] = [result for result in push_response["results"] if result["id"] == key]
     return result["code"] if result["outcome"] == "rejected" else result["outcome"]
+
+
+def build_image(size=(40, 30), image_format="JPEG", mode="RGB", **save_options):
+    output = BytesIO()
+    Image.new(mode, size).save(output, image_format, **save_options)
+    return output.getvalue()
+
+
+async def upload_photo(client, photo_id, content):
+    files = {"file": ("photo.jpg", content, "image/jpeg")}
+    return await client.post("/photos", data={"id": photo_id}, files=files)
