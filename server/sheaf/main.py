@@ -30,13 +30,15 @@ def run_server(
     """Serve the Sheaf API. Its settings come from environment variables."""
     # Checked before the workers start, so that a bad setting ends the process with one message.
     load_settings(ProductionSettings)
+    typer.echo(f"Starting Sheaf on http://{host}:{port}")
     uvicorn.run(
         "sheaf.main:create_production_app",
         factory=True,
         host=host,
         port=port,
         workers=workers,
-        # An access log would tie IP addresses to the use of a religious app.
+        # At level info, Uvicorn logs the IP address of every request and socket.
+        log_level="warning",
         access_log=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         # The messages are a few dozen bytes, and a compressor for each socket costs memory.
