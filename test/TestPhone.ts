@@ -1,4 +1,4 @@
-import type { Database } from '../src/database/Database';
+import type { Database, Transaction } from '../src/database/Database';
 import { saveLocalEdit, selectRecords } from '../src/database/recordRepository';
 import type { RecordByType, RecordType } from '../src/domain/syncedRecords';
 import { getDatabase } from '../src/state/AppContext';
@@ -28,6 +28,15 @@ export class TestPhone {
     return this.database.runTransaction(transaction =>
       saveLocalEdit(transaction, type, record, now),
     );
+  }
+
+  /** Runs a repository's write function at the phone's time, without starting a sync. */
+  runWrite<Argument, Result>(
+    write: (transaction: Transaction, argument: Argument, now: Date) => Promise<Result>,
+    argument: Argument,
+  ) {
+    const now = this.services.clock.getNow();
+    return this.database.runTransaction(transaction => write(transaction, argument, now));
   }
 
   listRecords<Type extends RecordType>(type: Type) {

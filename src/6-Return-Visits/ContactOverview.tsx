@@ -8,9 +8,8 @@ import { Icon } from '../components/Icon';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
 import { SectionHeader } from '../components/SectionHeader';
-import { showErrorToast, showSuccessToast } from '../components/toast';
+import { showFailureToast, showSuccessToast } from '../components/toast';
 import type { Contact } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useUpdateContactMutation } from '../state/contactEndpoints';
 import { SPACING } from '../theme';
 import { ContactHeading } from './ContactHeading';
@@ -34,7 +33,7 @@ export function ContactOverview({
   async function markAsStudy(): Promise<void> {
     const { error } = await updateContact({ id: contact.id, changes: { status: 'study' } });
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     } else {
       showSuccessToast(t('detail.markedAsStudy'));
     }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Notice } from '../components/Notice';
 import { FormSheet } from '../components/form/FormSheet';
-import { showErrorToast, showSuccessToast, showUndoToast } from '../components/toast';
+import { showFailureToast, showSuccessToast, showUndoToast } from '../components/toast';
 import type { VisitFields } from '../domain/contacts';
 import type { Visit } from '../domain/records';
 import { getErrorMessage } from '../i18n/getErrorMessage';
@@ -41,16 +41,11 @@ export function EditVisitSheet({ visit, onClose }: EditVisitSheetProps): ReactEl
     const result = await deleteVisit(visit.id);
     if (result.data) {
       onClose();
-      showUndoToast(t('visit.deleted'), () => undoDeletion(result.data));
+      showUndoToast(t('visit.deleted'), () =>
+        restoreVisit(result.data).unwrap().catch(showFailureToast),
+      );
     } else {
-      showErrorToast(getErrorMessage(result.error));
-    }
-  }
-
-  async function undoDeletion(deletedVisit: Visit): Promise<void> {
-    const result = await restoreVisit(deletedVisit);
-    if (result.error) {
-      showErrorToast(getErrorMessage(result.error));
+      showFailureToast(result.error);
     }
   }
 

@@ -2,12 +2,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../components/BottomSheet';
 import { ListRow } from '../components/ListRow';
-import { showErrorToast } from '../components/toast';
+import { showFailureToast } from '../components/toast';
 import { getYear } from '../domain/calendar';
 import { getScheduleGroup } from '../domain/contacts';
 import type { CalendarDate, Contact } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useUpdateContactMutation } from '../state/contactEndpoints';
 import { useToday } from '../state/hooks';
 import { NextVisitChips } from './NextVisitChips';
@@ -34,7 +33,7 @@ export function NextVisitRow({ contact: { id, nextVisitAt } }: { contact: Contac
   async function saveNextVisit(date: CalendarDate | null): Promise<void> {
     const { error } = await updateContact({ id, changes: { nextVisitAt: date } });
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     } else {
       setIsSheetVisible(false);
     }

@@ -8,12 +8,7 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import type { IconName } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
 import { showFailureToast } from '../components/toast';
-import {
-  getRecordKey,
-  isDeleted,
-  type RecordType,
-  type TypedRecord,
-} from '../domain/syncedRecords';
+import { getRecordKey, isDeleted, type ChangeType, type Change } from '../domain/syncedRecords';
 import { useFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import {
@@ -24,17 +19,18 @@ import {
 import { SPACING } from '../theme';
 import { describeRecord } from './describeRecord';
 
-const RECORD_ICONS: Record<RecordType, IconName> = {
+const RECORD_ICONS: Record<ChangeType, IconName> = {
   logEntries: 'time-outline',
   contacts: 'person-outline',
   visits: 'chatbubbles-outline',
   monthSettings: 'flag-outline',
   reports: 'document-text-outline',
   talks: 'calendar-outline',
+  photos: 'image-outline',
 };
 
 interface RecordProps {
-  item: TypedRecord;
+  item: Change;
 }
 
 export function UnsyncedRecordRow({ item }: RecordProps): ReactElement {

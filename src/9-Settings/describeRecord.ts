@@ -1,20 +1,21 @@
-import type { TypedRecord } from '../domain/syncedRecords';
+import type { Change } from '../domain/syncedRecords';
 import { capitalize, type Formatters } from '../i18n/formatters';
 
 /** The details by which a member recognizes a record, such as "3 Apr 2026 · 2 h". */
-export function describeRecord(item: TypedRecord, formatters: Formatters): string {
+export function describeRecord(item: Change, formatters: Formatters): string {
   // A deleted record's personal fields are blank.
   return listDetails(item, formatters).filter(Boolean).join(' · ');
 }
 
 function listDetails(
-  { type, record }: TypedRecord,
+  { type, record }: Change,
   { formatDate, formatDuration, formatMonth }: Formatters,
 ): string[] {
   switch (type) {
     case 'logEntries':
       return [formatDate(record.date, 'dayMonthYearShort'), formatDuration(record.minutes)];
     case 'contacts':
+    case 'photos':
       return [record.label];
     case 'visits':
       return [formatDate(record.date, 'dayMonthYearShort'), record.topic];

@@ -110,6 +110,18 @@ export async function updateContact(
   }
 }
 
+/** Deletes a photo and its contact's reference to it. */
+export async function removeContactPhoto(
+  transaction: Transaction,
+  photoId: string,
+  now: Date,
+): Promise<void> {
+  const owners = await selectRecords(transaction, 'contacts', eq(contacts.photoId, photoId));
+  for (const { id } of owners) {
+    await updateContact(transaction, id, { photoId: null }, now);
+  }
+}
+
 /** Leaves blank tombstones of the contact and its visits, and deletes its photo. */
 export async function deleteContact(
   transaction: Transaction,

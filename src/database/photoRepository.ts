@@ -1,5 +1,6 @@
-import { and, eq, isNotNull, isNull, ne, notInArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne, notInArray, sql } from 'drizzle-orm';
 import type { SyncState } from '../domain/records';
+import type { Change } from '../domain/syncedRecords';
 import type { Transaction } from './Database';
 import { contacts, photos } from './schema';
 
@@ -36,6 +37,17 @@ export async function deleteUnreferencedPhotos({ db }: Transaction): Promise<voi
     .from(contacts)
     .where(isNotNull(contacts.photoId));
   await db.delete(photos).where(notInArray(photos.id, referencedIds));
+}
+
+/** Lists the photos that only this phone holds, without their images. */
+export async function listUnsyncedPhotos({ db }: Transaction): Promise<Change[]> {
+  const { id, syncState, rejectionCode } = photos;
+  const rows = await db
+    .select({ id, syncState, rejectionCode, label: contacts.label })
+    .from(photos)
+    .innerJoin(contacts, eq(contacts.photoId, id))
+    .where(inArray(syncState, ['pending', 'rejected']));
+  return rows.map(record => ({ type: 'photos', record }));
 }
 
 /** The server accepts a photo only once it has stored the contact that references it. */

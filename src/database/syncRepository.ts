@@ -4,14 +4,17 @@ import type { Stored, SyncState } from '../domain/records';
 import {
   getRecordKey,
   RECORD_TYPES,
+  type Change,
+  type ChangeType,
   type RecordByType,
   type RecordType,
   type SyncedRecord,
   type TypedRecord,
 } from '../domain/syncedRecords';
 import type { Transaction } from './Database';
+import { listUnsyncedPhotos } from './photoRepository';
 import { RECORD_TABLES, selectRecords, upsertRecords } from './recordRepository';
-import { IS_UNSYNCED } from './schema';
+import { IS_UNSYNCED, photos } from './schema';
 
 /** A record as it was pushed, and the row that the server's answer turns it into. */
 export interface PushOutcome {
@@ -20,8 +23,14 @@ export interface PushOutcome {
 }
 
 export interface RecordReference {
-  type: RecordType;
+  type: ChangeType;
   key: string;
+}
+
+const CHANGE_TABLES = { ...RECORD_TABLES, photos: { table: photos, keyColumn: photos.id } };
+
+export async function listUnsyncedChanges(transaction: Transaction): Promise<Change[]> {
+  return [...(await listUnsyncedRecords(transaction)), ...(await listUnsyncedPhotos(transaction))];
 }
 
 /** Lists pending, conflicting and rejected records, in push order. */
@@ -101,7 +110,7 @@ export async function deleteUnsyncedRecord(
   { db }: Transaction,
   { type, key }: RecordReference,
 ): Promise<void> {
-  const { table, keyColumn } = RECORD_TABLES[type];
+  const { table, keyColumn } = CHANGE_TABLES[type];
   await db.delete(table).where(and(eq(keyColumn, key), IS_UNSYNCED));
 }
 
@@ -111,7 +120,7 @@ async function changeSyncState(
   currentState: SyncState,
   nextState: SyncState,
 ): Promise<void> {
-  const { table, keyColumn } = RECORD_TABLES[type];
+  const { table, keyColumn } = CHANGE_TABLES[type];
   await db
     .update(table)
     .set({ syncState: nextState, rejectionCode: null })

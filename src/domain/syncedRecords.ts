@@ -36,6 +36,13 @@ export type TypedRecord<Type extends RecordType = RecordType> = {
   [Key in Type]: { type: Key; record: Stored<RecordByType[Key]> };
 }[Type];
 
+/** What can wait to be synced: a record, or a photo with the label of its contact. */
+export type Change =
+  TypedRecord | { type: 'photos'; record: Stored<{ id: string; label: string }> };
+export type ChangeType = Change['type'];
+
+export const CHANGE_TYPES = [...RECORD_TYPES, 'photos'] as const satisfies ChangeType[];
+
 /** A member has one record of each per-month type for a month, so the month is its key. */
 export function getRecordKey(record: { id: string } | { month: string }): string {
   return 'month' in record ? record.month : record.id;
@@ -47,11 +54,11 @@ export function getEditTimestamp(now: Date, previousUpdatedAt?: Instant): Instan
   return new Date(Math.max(now.getTime(), earliestTime)).toISOString();
 }
 
-export function isDeleted(record: SyncedRecord): boolean {
+export function isDeleted(record: SyncedRecord | Change['record']): boolean {
   return 'deleted' in record && record.deleted;
 }
 
 /** Whether only this phone has the record's content. A conflicting row holds the server's copy. */
-export function isUnsent({ record }: TypedRecord): boolean {
+export function isUnsent({ record }: Change): boolean {
   return record.syncState === 'pending' || record.syncState === 'rejected';
 }

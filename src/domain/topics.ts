@@ -1,7 +1,7 @@
 import { normalizeSearchText } from './search';
 
 /** Topics that differ only in case or accents are the same topic. */
-export function hasTopic(topics: readonly string[], topic: string): boolean {
+function hasTopic(topics: readonly string[], topic: string): boolean {
   return topics.map(normalizeSearchText).includes(normalizeSearchText(topic));
 }
 

@@ -1,11 +1,11 @@
-import { RECORD_TYPES, type TypedRecord } from '../domain/syncedRecords';
+import { CHANGE_TYPES, type Change } from '../domain/syncedRecords';
 import { getFormatters } from './formatters';
 import { i18n } from '.';
 
 /** Lists records by type, as in "2 log entries and the December report". */
-export function describeUnsentRecords(records: TypedRecord[]): string {
+export function describeUnsentRecords(records: Change[]): string {
   const { formatList, formatMonth } = getFormatters();
-  const phrases = RECORD_TYPES.flatMap(type => {
+  const phrases = CHANGE_TYPES.flatMap(type => {
     const [first, ...others] = records.filter(record => record.type === type);
     if (!first) {
       return [];

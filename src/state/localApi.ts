@@ -3,13 +3,13 @@ import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
 import type { Transaction } from '../database/Database';
 import type { Failure } from '../domain/errors';
 import type { Profile } from '../domain/records';
-import { RECORD_TYPES } from '../domain/syncedRecords';
+import { CHANGE_TYPES, RECORD_TYPES } from '../domain/syncedRecords';
 import { getDatabase } from './AppContext';
 import { createQueryFunction, type QueryFunction } from './queryFunction';
 import { selectProfile } from './sessionSlice';
 
 /** A query provides the tags of the tables that it reads. A write or a pull invalidates them. */
-const TABLE_TAGS = [...RECORD_TYPES, 'photos', 'timer'] as const;
+const TABLE_TAGS = [...CHANGE_TYPES, 'timer'] as const;
 
 export type TableTag = (typeof TABLE_TAGS)[number];
 

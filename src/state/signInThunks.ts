@@ -1,7 +1,7 @@
 import { createApiClient } from '../api/client';
 import type { Schemas } from '../api/schemas';
-import { listUnsyncedRecords } from '../database/syncRepository';
-import { isUnsent, type TypedRecord } from '../domain/syncedRecords';
+import { listUnsyncedChanges } from '../database/syncRepository';
+import { isUnsent, type Change } from '../domain/syncedRecords';
 import { getDatabase } from './AppContext';
 import { startSession } from './sessionThunks';
 import { signedInByLink } from './signInSlice';
@@ -14,7 +14,7 @@ export interface VerifiedSignIn {
   response: Schemas['SignInResponse'];
   isByLink: boolean;
   /** Another member's changes that completing this sign-in would erase. */
-  unsentRecords: TypedRecord[];
+  unsentRecords: Change[];
 }
 
 export function requestSignInLink(request: Schemas['MagicLinkRequest']): AppThunk<Promise<void>> {
@@ -33,7 +33,7 @@ export function verifyCredentials(credentials: Credentials): AppThunk<Promise<Ve
     );
     const { profile } = getState().session;
     const isOtherMember = profile !== null && profile.member.id !== response.member.id;
-    const records = isOtherMember ? await getDatabase(context).runQuery(listUnsyncedRecords) : [];
+    const records = isOtherMember ? await getDatabase(context).runQuery(listUnsyncedChanges) : [];
     return { response, isByLink, unsentRecords: records.filter(isUnsent) };
   };
 }

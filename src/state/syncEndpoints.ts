@@ -1,11 +1,12 @@
+import { removeContactPhoto } from '../database/contactRepository';
 import {
   deleteUnsyncedRecord,
   dismissConflict,
-  listUnsyncedRecords,
+  listUnsyncedChanges,
   retryRejectedRecord,
   type RecordReference,
 } from '../database/syncRepository';
-import { RECORD_TYPES, type TypedRecord } from '../domain/syncedRecords';
+import { CHANGE_TYPES, type Change } from '../domain/syncedRecords';
 import { resetPullCursor } from '../sync/pullCursor';
 import { getDatabase } from './AppContext';
 import { localApi, readDatabase, tablesChanged, writeDatabase } from './localApi';
@@ -28,20 +29,28 @@ function discardRecord(reference: RecordReference): AppThunk<Promise<void>> {
   };
 }
 
+/** The contact must drop its reference too, or every phone would keep requesting the photo. */
+const discardPhoto = writeDatabase(['contacts', 'photos'], (transaction, id: string, { now }) =>
+  removeContactPhoto(transaction, id, now),
+);
+
 export const syncEndpoints = localApi.injectEndpoints({
   endpoints: build => ({
-    listUnsyncedRecords: build.query<TypedRecord[], void>({
-      queryFn: readDatabase(listUnsyncedRecords),
-      providesTags: RECORD_TYPES,
+    listUnsyncedRecords: build.query<Change[], void>({
+      queryFn: readDatabase(listUnsyncedChanges),
+      providesTags: CHANGE_TYPES,
     }),
     retryRecord: build.mutation<void, RecordReference>({
-      queryFn: writeDatabase([...RECORD_TYPES], retryRejectedRecord),
+      queryFn: writeDatabase([...CHANGE_TYPES], retryRejectedRecord),
     }),
     dismissConflict: build.mutation<void, RecordReference>({
-      queryFn: writeDatabase([...RECORD_TYPES], dismissConflict),
+      queryFn: writeDatabase([...CHANGE_TYPES], dismissConflict),
     }),
     discardRecord: build.mutation<void, RecordReference>({
-      queryFn: createQueryFunction(discardRecord),
+      queryFn: (reference, api) =>
+        reference.type === 'photos'
+          ? discardPhoto(reference.key, api)
+          : createQueryFunction(discardRecord)(reference, api),
     }),
   }),
 });

@@ -1,7 +1,7 @@
 import type { ApiClient } from '../api/client';
 import type { Database } from '../database/Database';
 import type { Profile } from '../domain/records';
-import type { RecordType } from '../domain/syncedRecords';
+import type { ChangeType } from '../domain/syncedRecords';
 import type { Files, SettingsStorage } from '../platform/services';
 
 /** What one sync cycle works on, and how it reports its progress. */
@@ -12,7 +12,7 @@ export interface SyncContext {
   files: Files;
   signal: AbortSignal;
   hasQueuedCycle(): boolean;
-  onTablesChanged(tables: (RecordType | 'photos')[]): void;
+  onTablesChanged(tables: ChangeType[]): void;
   onProfileChanged(profile: Profile): void;
   onPagePulled(recordCount: number): void;
   onPullCompleted(): Promise<void>;
