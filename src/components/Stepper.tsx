@@ -12,7 +12,8 @@ const MAX_INPUT_FONT_SCALE = 1.4;
 export interface StepperProps {
   /** Names the number and both buttons for screen readers. */
   label: string;
-  value: number;
+  /** Null shows an empty field. */
+  value: number | null;
   onChange(value: number): void;
   min?: number;
   max?: number;
@@ -32,10 +33,11 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { isDark } = useTheme();
+  const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
   // Text that is empty or below `min` stays visible, because more digits may follow.
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
+  const currentValue = value ?? min;
 
   function changeValue(nextValue: number): void {
     setIncompleteText(null);
@@ -58,13 +60,15 @@ export function Stepper({
         icon="remove"
         label={t('form.decrease', { label })}
         isFilled
-        isDisabled={isDisabled || value <= min}
-        onPress={() => changeValue(value - 1)}
+        isDisabled={isDisabled || currentValue <= min}
+        onPress={() => changeValue(currentValue - 1)}
       />
       <TextInput
         ref={ref}
         aria-label={label}
-        value={incompleteText ?? String(value)}
+        value={incompleteText ?? String(value ?? '')}
+        placeholder="–"
+        placeholderTextColor={colors.textMuted}
         onChangeText={changeText}
         onBlur={() => setIncompleteText(null)}
         readOnly={isDisabled}
@@ -83,8 +87,8 @@ export function Stepper({
         icon="add"
         label={t('form.increase', { label })}
         isFilled
-        isDisabled={isDisabled || value >= max}
-        onPress={() => changeValue(value + 1)}
+        isDisabled={isDisabled || currentValue >= max}
+        onPress={() => changeValue(currentValue + 1)}
       />
     </View>
   );

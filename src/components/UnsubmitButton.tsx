@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import type { MonthSummary } from '../domain/monthSummary';
 import { canUnsubmit } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useUnsubmitReportMutation } from '../state/reportEndpoints';
 import { Button } from './Button';
 import { ConfirmationSheet } from './ConfirmationSheet';
-import { showErrorToast, showSuccessToast } from './toast';
+import { showFailureToast, showSuccessToast } from './toast';
 
 /** Unsubmit with its confirmation. It renders nothing without a report or after the deadline. */
 export function UnsubmitButton({ summary }: { summary: MonthSummary }): ReactElement | null {
@@ -24,7 +23,7 @@ export function UnsubmitButton({ summary }: { summary: MonthSummary }): ReactEle
     const { error } = await unsubmitReport(summary.month);
     setIsConfirming(false);
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     } else {
       showSuccessToast(t('unsubmit.done', { month }));
     }

@@ -8,14 +8,16 @@ export type MonthSettingChange =
 
 const EMPTY_SETTING = { assistantGoalHours: null, priorHours: null, deleted: false };
 
-/** Changes one field of a month's setting and keeps the other. */
-export async function updateMonthSetting(
+/** Changes one field of each month's setting and keeps the other. */
+export async function updateMonthSettings(
   transaction: Transaction,
-  change: MonthSettingChange,
+  changes: MonthSettingChange[],
   now: Date,
 ): Promise<void> {
-  await assertMonthUnlocked(transaction, change.month);
-  const storedSetting = await findRecord(transaction, 'monthSettings', change.month);
-  const setting = storedSetting && !storedSetting.deleted ? storedSetting : EMPTY_SETTING;
-  await saveLocalEdit(transaction, 'monthSettings', { ...setting, ...change }, now);
+  for (const change of changes) {
+    await assertMonthUnlocked(transaction, change.month);
+    const storedSetting = await findRecord(transaction, 'monthSettings', change.month);
+    const setting = storedSetting && !storedSetting.deleted ? storedSetting : EMPTY_SETTING;
+    await saveLocalEdit(transaction, 'monthSettings', { ...setting, ...change }, now);
+  }
 }

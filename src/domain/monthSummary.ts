@@ -131,12 +131,15 @@ export function summarizeMonth(input: SummaryInput, month: Month): MonthSummary 
 }
 
 /** The month whose deadline Home shows: the previous one until its expected report is submitted. */
-export function getHomeReportMonth({ today, member, reports }: SummaryInput): Month {
-  const currentMonth = getMonthOfDate(today);
+export function getHomeReportMonth(input: SummaryInput): Month {
+  const currentMonth = getMonthOfDate(input.today);
   const previousMonth = addMonths(currentMonth, -1);
-  const isExpected = previousMonth >= member.firstReportMonth;
-  const hasReport = reports.some(report => report.month === previousMonth && isSubmitted(report));
-  return isExpected && !hasReport ? previousMonth : currentMonth;
+  const isExpected = previousMonth >= input.member.firstReportMonth;
+  return isExpected && !hasSubmittedReport(input, previousMonth) ? previousMonth : currentMonth;
+}
+
+export function hasSubmittedReport({ reports }: MonthRecords, month: Month): boolean {
+  return reports.some(report => report.month === month && isSubmitted(report));
 }
 
 /** Whether the month has entries that add up to other figures than its submitted report. */
@@ -148,7 +151,7 @@ export function doesLogDifferFromReport(summary: MonthSummary): boolean {
   return report.hours !== prefilledHours || report.returnVisits !== returnVisits;
 }
 
-function getHistoryRange(input: SummaryInput): MonthRange {
+export function getHistoryRange(input: SummaryInput): MonthRange {
   const { entryTotals, visitTotals, reports, monthSettings, member, today } = input;
   const records = [...entryTotals, ...visitTotals, ...reports, ...monthSettings];
   const months = [getMonthOfDate(today), ...records.map(record => record.month)];

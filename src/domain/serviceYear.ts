@@ -77,6 +77,14 @@ export function summarizeServiceYear(input: SummaryInput, startYear: number): Se
   };
 }
 
+/** Whether the member joined mid-year and has typed nothing in, which inflates the average. */
+export function isMissingPriorHours({ months }: ServiceYearSummary): boolean {
+  const priorMonths = months.filter(
+    month => month.acceptsPriorHours && month.reportingRole === 'regular',
+  );
+  return priorMonths.length > 0 && sumCreditedMinutes(priorMonths) === 0;
+}
+
 function createServiceYearMonth(input: SummaryInput, summary: MonthSummary): ServiceYearMonth {
   const isPast = summary.month < getMonthOfDate(input.today);
   const isReported = summary.submittedReport !== null;

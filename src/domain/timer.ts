@@ -1,4 +1,7 @@
-import { MILLISECONDS_PER_MINUTE, roundDownToStep } from './duration';
+import moment from 'moment-timezone';
+import { getMonthOfDate } from './calendar';
+import { getWholeHours, MILLISECONDS_PER_MINUTE, roundDownToStep } from './duration';
+import { hasSubmittedReport, type SummaryInput } from './monthSummary';
 import type { CalendarDate, Instant } from './records';
 
 /** Holds instants instead of a ticking count, so it keeps running while the app is closed. */
@@ -10,6 +13,8 @@ export interface Timer {
   /** Null while paused. */
   runningSince: Instant | null;
 }
+
+export type TimerIssue = 'too_short' | 'month_locked' | 'overnight';
 
 export function getElapsedMilliseconds(timer: Timer, now: Date): number {
   const runningMilliseconds = timer.runningSince
@@ -40,19 +45,33 @@ export function pauseTimer(timer: Timer, now: Date): Timer {
   };
 }
 
-/**
- * What stays on the timer after its entry is saved with `savedMinutes`. A shorter entry is the
- * member's correction, so the difference is dropped. A longer one has used up the remainder.
- */
+/** What stays on the timer after its entry is saved. A corrected duration leaves nothing. */
 export function getTimerRemainder(timer: Timer, savedMinutes: number, now: Date): Timer | null {
-  const consumedMinutes = Math.max(savedMinutes, getLoggableMinutes(timer, now));
-  const remainder = getElapsedMilliseconds(timer, now) - consumedMinutes * MILLISECONDS_PER_MINUTE;
-  return remainder > 0
-    ? { ...timer, accumulatedMilliseconds: remainder, runningSince: null }
-    : null;
+  const remainder = getElapsedMilliseconds(timer, now) - savedMinutes * MILLISECONDS_PER_MINUTE;
+  if (remainder === 0 || savedMinutes !== getLoggableMinutes(timer, now)) {
+    return null;
+  }
+  return { ...timer, accumulatedMilliseconds: remainder, runningSince: null };
 }
 
 /** Whether the timer holds loggable time from before today, which the member must confirm. */
 export function isTimerOvernight(timer: Timer, now: Date, today: CalendarDate): boolean {
   return timer.startDate < today && getLoggableMinutes(timer, now) > 0;
+}
+
+/** Why stopping the timer needs a decision from the member, or null if its time can be logged. */
+export function getTimerIssue(timer: Timer, now: Date, input: SummaryInput): TimerIssue | null {
+  if (getLoggableMinutes(timer, now) === 0) {
+    return 'too_short';
+  }
+  if (hasSubmittedReport(input, getMonthOfDate(timer.startDate))) {
+    return 'month_locked';
+  }
+  return isTimerOvernight(timer, now, input.today) ? 'overnight' : null;
+}
+
+/** Returns `H:mm:ss`, where the hours can exceed 24. */
+export function formatElapsedTime(milliseconds: number): string {
+  const hours = getWholeHours(milliseconds / MILLISECONDS_PER_MINUTE);
+  return `${hours}:${moment.utc(milliseconds).format('mm:ss')}`;
 }

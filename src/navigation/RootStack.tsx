@@ -1,5 +1,10 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { SignInCodeScreen } from '../1-Sign-In/SignInCodeScreen';
+import { SignInLinkScreen } from '../1-Sign-In/SignInLinkScreen';
+import { SignInScreen } from '../1-Sign-In/SignInScreen';
+import { HomeScreen } from '../2-Home/HomeScreen';
+import { ServiceYearScreen } from '../2-Home/ServiceYearScreen';
 import { HistoryScreen } from '../5-History/HistoryScreen';
 import { MonthDetailScreen } from '../5-History/MonthDetailScreen';
 import { ContactDetailScreen } from '../6-Return-Visits/ContactDetailScreen';
@@ -7,9 +12,6 @@ import { ContactFormScreen } from '../6-Return-Visits/ContactFormScreen';
 import { ReturnVisitsScreen } from '../6-Return-Visits/ReturnVisitsScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
-import { SignInCodeScreen } from '../1-Sign-In/SignInCodeScreen';
-import { SignInLinkScreen } from '../1-Sign-In/SignInLinkScreen';
-import { SignInScreen } from '../1-Sign-In/SignInScreen';
 import { AboutScreen } from '../9-Settings/AboutScreen';
 import { AccessDeniedScreen } from '../9-Settings/AccessDeniedScreen';
 import { AccountScreen } from '../9-Settings/AccountScreen';
@@ -47,7 +49,7 @@ export function RootStack(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn && (
         <Stack.Group screenOptions={SECTION_OPTIONS} screenLayout={renderSectionLayout}>
-          <Stack.Screen name="Home" component={LaunchScreen} />
+          <Stack.Screen name="Home" component={HomeScreen} />
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="ReturnVisits" component={ReturnVisitsScreen} />
           <Stack.Screen name="Meetings" component={MeetingsScreen} />
@@ -60,6 +62,7 @@ export function RootStack(): ReactElement {
       {isSignedIn && isSecretary && <Stack.Screen name="TalkForm" component={TalkFormScreen} />}
       {isSignedIn && (
         <Stack.Group>
+          <Stack.Screen name="ServiceYear" component={ServiceYearScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />

@@ -11,8 +11,9 @@ export type RouteParams = {
 
   Home: undefined;
   ServiceYear: undefined;
-  LogEntry: { entryId?: string; date?: CalendarDate } | undefined;
-  Report: { month: Month };
+  /** With `timerMinutes`, saving also takes the time off the timer. */
+  LogEntry: { entryId?: string; date?: CalendarDate; timerMinutes?: number } | undefined;
+  Report: { month: Month; participated?: boolean };
 
   History: undefined;
   MonthDetail: { month: Month };

@@ -1,5 +1,5 @@
 import { getMonthRecords, listStudyNames } from '../database/monthRepository';
-import { updateMonthSetting, type MonthSettingChange } from '../database/monthSettingRepository';
+import { updateMonthSettings, type MonthSettingChange } from '../database/monthSettingRepository';
 import type { MonthRecords } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
 import { localApi, readDatabase, writeDatabase } from './localApi';
@@ -15,13 +15,13 @@ export const monthEndpoints = localApi.injectEndpoints({
       queryFn: readDatabase(listStudyNames),
       providesTags: ['contacts', 'visits'],
     }),
-    updateMonthSetting: build.mutation<void, MonthSettingChange>({
-      queryFn: writeDatabase(['monthSettings'], (transaction, change, { now }) =>
-        updateMonthSetting(transaction, change, now),
+    updateMonthSettings: build.mutation<void, MonthSettingChange[]>({
+      queryFn: writeDatabase(['monthSettings'], (transaction, changes, { now }) =>
+        updateMonthSettings(transaction, changes, now),
       ),
     }),
   }),
 });
 
-export const { useGetMonthRecordsQuery, useListStudyNamesQuery, useUpdateMonthSettingMutation } =
+export const { useGetMonthRecordsQuery, useListStudyNamesQuery, useUpdateMonthSettingsMutation } =
   monthEndpoints;

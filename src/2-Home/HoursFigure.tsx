@@ -1,0 +1,34 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../components/AppText';
+import { SplitRow } from '../components/SplitRow';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import { useFormatters } from '../i18n/formatters';
+import { textStyles } from '../theme';
+
+interface HoursFigureProps {
+  minutes: number;
+  badge?: ReactNode;
+}
+
+export function HoursFigure({ minutes, badge }: HoursFigureProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  return (
+    <SplitRow>
+      <AppText variant="hero">
+        {formatNumber(minutes / MINUTES_PER_HOUR)}{' '}
+        <AppText variant="statistic" color="textMuted" style={styles.unit}>
+          {t('units.hourSymbol')}
+        </AppText>
+      </AppText>
+      {badge}
+    </SplitRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Android applies a nested text's line height to the whole line, which would clip the figure.
+  unit: { lineHeight: textStyles.hero.lineHeight },
+});

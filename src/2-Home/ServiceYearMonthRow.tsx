@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { ListRow } from '../components/ListRow';
+import { getMonthOfDate } from '../domain/calendar';
+import { getCreditHours } from '../domain/credit';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import { getGoalRatio } from '../domain/pace';
+import type { ServiceYearMonth } from '../domain/serviceYear';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { useToday } from '../state/hooks';
+
+export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }): ReactElement {
+  const { t } = useTranslation('home');
+  const { formatHours, formatMonth } = useFormatters();
+  const navigation = useNavigation();
+  const currentMonth = getMonthOfDate(useToday());
+  const { month, creditedMinutes, goalHours } = summary;
+  const title = capitalize(formatMonth(month));
+  const isCounted = summary.reportingRole === 'regular';
+
+  function getSubtitle(): string | undefined {
+    const creditHours = getCreditHours(summary);
+    if (!isCounted) {
+      return t('year.notCounted');
+    }
+    if (creditHours > 0) {
+      return t('year.withCredit', {
+        ministry: formatHours(summary.countedMinutes / MINUTES_PER_HOUR),
+        credit: formatHours(creditHours),
+      });
+    }
+    if (!summary.isComplete) {
+      return t('year.inProgress');
+    }
+    return summary.acceptsPriorHours && summary.priorHours !== null ? t('year.typedIn') : undefined;
+  }
+
+  if (month > currentMonth) {
+    const goal =
+      isCounted && goalHours ? t('year.goal', { goal: formatHours(goalHours) }) : undefined;
+    return <ListRow title={title} titleColor="textMuted" value={goal} />;
+  }
+  const isGoalReached =
+    isCounted && goalHours !== null && getGoalRatio(creditedMinutes, goalHours) === 1;
+  return (
+    <ListRow
+      title={title}
+      subtitle={getSubtitle()}
+      trailing={
+        <>
+          {isGoalReached && (
+            <Icon
+              name="checkmark-circle"
+              size={18}
+              color="success"
+              label={t('pace.status.reached')}
+            />
+          )}
+          <AppText variant="bodyStrong" color={isCounted ? 'text' : 'textMuted'}>
+            {formatHours(creditedMinutes / MINUTES_PER_HOUR)}
+          </AppText>
+        </>
+      }
+      hasChevron
+      onPress={() => navigation.navigate('MonthDetail', { month })}
+    />
+  );
+}

@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Badge, type BadgeProps } from '../components/Badge';
+import type { SyncState } from '../domain/records';
+import type { TypedRecord } from '../domain/syncedRecords';
+import { useAppSelector } from '../state/hooks';
+import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
+import { stateStyles, TOUCH_TARGET } from '../theme';
+
+const REJECTED_MARK = { tone: 'danger', icon: 'alert-circle-outline' } as const;
+
+export function SyncChip(): ReactElement | null {
+  const { isLoading, pendingCount, rejectedCount } = useListUnsyncedRecordsQuery(undefined, {
+    selectFromResult: result => ({
+      isLoading: result.isLoading,
+      pendingCount: countRecords(result.data ?? [], 'pending'),
+      rejectedCount: countRecords(result.data ?? [], 'rejected'),
+    }),
+  });
+  const badge = useSyncBadge(pendingCount);
+  return isLoading ? null : <SyncButton badge={badge} rejectedCount={rejectedCount} />;
+}
+
+function SyncButton({
+  badge,
+  rejectedCount,
+}: {
+  badge: BadgeProps;
+  rejectedCount: number;
+}): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const label =
+    rejectedCount > 0
+      ? t('sync.rejected', { status: badge.label, count: rejectedCount })
+      : badge.label;
+
+  const announcedLabel = useRef(label);
+  useEffect(() => {
+    if (label !== announcedLabel.current) {
+      announcedLabel.current = label;
+      AccessibilityInfo.announceForAccessibility(label);
+    }
+  }, [label]);
+
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      accessibilityHint={t('sync.hint')}
+      onPress={() => navigation.navigate('SyncStatus')}
+      style={({ pressed }) => [styles.button, pressed && stateStyles.pressed]}
+    >
+      <Badge {...badge} {...(rejectedCount > 0 && REJECTED_MARK)} />
+    </Pressable>
+  );
+}
+
+function useSyncBadge(pendingCount: number): BadgeProps {
+  const { t } = useTranslation('home');
+  const isOffline = useAppSelector(({ sync }) => !sync.isOnline || sync.failure !== null);
+  const hasSynced = useAppSelector(({ sync }) => sync.lastSyncedAt !== null);
+  if (pendingCount > 0) {
+    return {
+      label: t('sync.pending', { count: pendingCount }),
+      tone: 'warning',
+      icon: 'cloud-upload-outline',
+    };
+  }
+  if (isOffline) {
+    return { label: t('sync.offline'), tone: 'neutral', icon: 'cloud-offline-outline' };
+  }
+  return hasSynced
+    ? { label: t('sync.synced'), tone: 'success', icon: 'cloud-done-outline' }
+    : { label: t('sync.syncing'), tone: 'accent', icon: 'cloud-download-outline' };
+}
+
+function countRecords(records: TypedRecord[], syncState: SyncState): number {
+  return records.filter(({ record }) => record.syncState === syncState).length;
+}
+
+const styles = StyleSheet.create({
+  button: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+});
