@@ -80,14 +80,16 @@ export async function saveLogEntry(
   await saveLocalEdit(transaction, 'logEntries', { ...entry, deleted: false }, now);
 }
 
+/** Resolves the entry as it was, which Undo saves again. */
 export async function deleteLogEntry(
   transaction: Transaction,
   id: string,
   now: Date,
-): Promise<void> {
+): Promise<LogEntry | null> {
   const entry = await findLogEntry(transaction, id);
   if (entry) {
     await assertMonthUnlocked(transaction, getMonthOfDate(entry.date));
     await saveLocalEdit(transaction, 'logEntries', { ...entry, note: null, deleted: true }, now);
   }
+  return entry;
 }

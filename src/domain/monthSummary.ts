@@ -86,7 +86,7 @@ interface SingleMonthRecords {
   setting: MonthSetting | null;
 }
 
-const EMPTY_TOTALS = {
+export const EMPTY_TOTALS = {
   loggedMinutes: 0,
   creditMinutes: 0,
   returnVisits: 0,

@@ -5,6 +5,8 @@ import { SignInLinkScreen } from '../1-Sign-In/SignInLinkScreen';
 import { SignInScreen } from '../1-Sign-In/SignInScreen';
 import { HomeScreen } from '../2-Home/HomeScreen';
 import { ServiceYearScreen } from '../2-Home/ServiceYearScreen';
+import { LogEntryScreen } from '../3-Activity-Log/LogEntryScreen';
+import { ReportScreen } from '../4-Reports/ReportScreen';
 import { HistoryScreen } from '../5-History/HistoryScreen';
 import { MonthDetailScreen } from '../5-History/MonthDetailScreen';
 import { ContactDetailScreen } from '../6-Return-Visits/ContactDetailScreen';
@@ -62,6 +64,8 @@ export function RootStack(): ReactElement {
       {isSignedIn && isSecretary && <Stack.Screen name="TalkForm" component={TalkFormScreen} />}
       {isSignedIn && (
         <Stack.Group>
+          <Stack.Screen name="LogEntry" component={LogEntryScreen} />
+          <Stack.Screen name="Report" component={ReportScreen} />
           <Stack.Screen name="ServiceYear" component={ServiceYearScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="Account" component={AccountScreen} />

@@ -29,7 +29,7 @@ export const logEntryEndpoints = localApi.injectEndpoints({
         saveLogEntry(transaction, entry, now),
       ),
     }),
-    deleteLogEntry: build.mutation<void, string>({
+    deleteLogEntry: build.mutation<LogEntry | null, string>({
       queryFn: writeDatabase(['logEntries'], (transaction, id, { now }) =>
         deleteLogEntry(transaction, id, now),
       ),

@@ -1,0 +1,55 @@
+import { useState, type ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { ChoiceChips } from '../components/ChoiceChips';
+import { addDays } from '../domain/calendar';
+import { MIN_DATE } from '../domain/limits';
+import type { CalendarDate } from '../domain/records';
+import { capitalize } from '../i18n/formatters';
+import { useServices } from '../platform/ServicesContext';
+import type { LogEntryValues } from './logEntryValues';
+
+const OTHER_DATE = 'other';
+
+interface DateChipsProps {
+  control: Control<LogEntryValues>;
+  today: CalendarDate;
+}
+
+export function DateChips({ control, today }: DateChipsProps): ReactElement {
+  const { t } = useTranslation(['log', 'common']);
+  const { DatePicker } = useServices();
+  const { field } = useController({ control, name: 'date' });
+  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const yesterday = addDays(today, -1);
+
+  return (
+    <>
+      <ChoiceChips
+        label={t('date.label')}
+        layout="fill"
+        options={[
+          { value: today, label: capitalize(t('common:relativeDate.today')) },
+          { value: yesterday, label: capitalize(t('common:relativeDate.yesterday')) },
+          { value: OTHER_DATE, label: t('date.other'), icon: 'calendar-outline' },
+        ]}
+        value={[today, yesterday].includes(field.value) ? field.value : OTHER_DATE}
+        onChange={value =>
+          value === OTHER_DATE ? setIsPickerVisible(true) : field.onChange(value)
+        }
+      />
+      <DatePicker
+        isVisible={isPickerVisible}
+        mode="date"
+        value={field.value}
+        minimumDate={MIN_DATE}
+        maximumDate={today}
+        onConfirm={date => {
+          setIsPickerVisible(false);
+          field.onChange(date);
+        }}
+        onCancel={() => setIsPickerVisible(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { ProgressBar } from '../components/ProgressBar';
+import { SplitRow } from '../components/SplitRow';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import { previewMonthTotal, type EntryTime } from '../domain/monthPreview';
+import type { SummaryInput } from '../domain/monthSummary';
+import { getGoalRatio } from '../domain/pace';
+import { capitalize, useFormatters } from '../i18n/formatters';
+import { SPACING } from '../theme';
+
+interface MonthPreviewProps {
+  input: SummaryInput;
+  entry: EntryTime;
+  storedEntry: EntryTime | null;
+}
+
+export function MonthPreview({ input, entry, storedEntry }: MonthPreviewProps): ReactElement {
+  const { t } = useTranslation('log');
+  const { formatHours, formatMonth, formatNumber } = useFormatters();
+  const { month, totalMinutes, goalHours } = previewMonthTotal(input, entry, storedEntry);
+  const hours = totalMinutes / MINUTES_PER_HOUR;
+  const label = capitalize(t('preview.label', { month: formatMonth(month) }));
+
+  return (
+    <View style={styles.preview}>
+      <SplitRow>
+        <AppText variant="secondary" color="textMuted">
+          {label}
+        </AppText>
+        <AppText variant="secondaryStrong">
+          {goalHours === null
+            ? formatHours(hours)
+            : t('preview.total', { hours: formatNumber(hours), goal: formatHours(goalHours) })}
+        </AppText>
+      </SplitRow>
+      {goalHours !== null && (
+        <ProgressBar label={label} ratio={getGoalRatio(totalMinutes, goalHours)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: { gap: SPACING.sm, marginBottom: SPACING.xs },
+});

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ErrorState } from '../components/ErrorState';
+import { FormScreen } from '../components/FormScreen';
+import { getErrorMessage } from '../i18n/getErrorMessage';
+import type { ScreenProps } from '../navigation/routes';
+import { useMonthSummary } from '../state/monthSummaryHooks';
+import { ReportForm } from './ReportForm';
+import { SubmittedReportView } from './SubmittedReportView';
+import { UpcomingReportView } from './UpcomingReportView';
+
+export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
+  const { month, participated } = route.params;
+  const { t } = useTranslation('report');
+  const { data: summary, error, refetch } = useMonthSummary(month);
+
+  if (!summary) {
+    return (
+      <FormScreen title={t('title')}>
+        {error ? (
+          <ErrorState
+            icon="alert-circle-outline"
+            message={getErrorMessage(error)}
+            onRetry={refetch}
+          />
+        ) : null}
+      </FormScreen>
+    );
+  }
+  if (summary.submittedReport) {
+    return <SubmittedReportView summary={summary} report={summary.submittedReport} />;
+  }
+  if (summary.reportState === 'not_open') {
+    return <UpcomingReportView summary={summary} />;
+  }
+  return <ReportForm summary={summary} initialAnswer={participated} />;
+}
