@@ -15,6 +15,8 @@ from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
 from sheaf.context import AppContext, create_context
 
 DEFAULT_PORT = 8000
+# With Uvicorn's 5 seconds, a busy test process can reuse a connection just as it is closed.
+KEEP_ALIVE_SECONDS = 600
 
 
 async def initialize_database(context: AppContext) -> None:
@@ -37,7 +39,8 @@ def run_server() -> None:
     settings = create_dev_settings(database_url, f"http://localhost:{port}")
     clock, mailer = FakeClock(), FakeMailer()
     asyncio.run(initialize_database(create_context(settings, clock, mailer)))
-    uvicorn.run(create_dev_app(settings, clock, mailer), host="localhost", port=port)
+    app = create_dev_app(settings, clock, mailer)
+    uvicorn.run(app, host="localhost", port=port, timeout_keep_alive=KEEP_ALIVE_SECONDS)
 
 
 if __name__ == "__main__":

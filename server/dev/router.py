@@ -1,14 +1,21 @@
 """Routes that control the fakes and create test data. Production has none of them."""
 
 import secrets
+from uuid import UUID
 
 from fastapi import APIRouter, status
 
 from dev.congregations import CongregationSeed, insert_congregation
 from dev.fakes import FakeClock, FakeMailer
+from sheaf import models
+from sheaf.auth.schemas import SignInResponse
+from sheaf.auth.sessions import SESSION_LIFETIME, create_session
 from sheaf.dependencies import Context, Database, Now
+from sheaf.domain.enums import SignInMethod
+from sheaf.errors import ErrorCode, NotFoundError
 from sheaf.jobs import run_all_jobs
 from sheaf.mailer import MailMessage
+from sheaf.members.locks import lock_member
 from sheaf.members.schemas import Congregation, Member
 from sheaf.schemas import Instant, Schema
 
@@ -19,6 +26,11 @@ class ClockState(Schema):
 
 class CreatedCongregation(Congregation):
     members: list[Member]
+
+
+class SessionSeed(Schema):
+    member_id: UUID
+    is_expired: bool = False
 
 
 def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
@@ -50,6 +62,22 @@ def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
         return CreatedCongregation(
             **Congregation.model_validate(congregation).model_dump(),
             members=[Member.model_validate(member) for member in members],
+        )
+
+    @router.post("/sessions")
+    async def sign_in_without_password(
+        seed: SessionSeed, database: Database, context: Context, now: Now
+    ) -> SignInResponse:
+        """Create a session without the cost of verifying a password hash."""
+        member = await lock_member(database, models.Member.id == seed.member_id)
+        if member is None:
+            raise NotFoundError(ErrorCode.NOT_FOUND, "No member has this memberId.")
+        created_at = now - SESSION_LIFETIME if seed.is_expired else now
+        secret = context.settings.token_secret
+        return SignInResponse(
+            token=create_session(database, member, SignInMethod.PASSWORD, secret, created_at),
+            member=Member.model_validate(member),
+            congregation=Congregation.model_validate(member.congregation),
         )
 
     return router
