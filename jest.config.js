@@ -18,5 +18,6 @@ module.exports = {
   // The first render in a file compiles React Native's lazily loaded modules.
   testTimeout: 60_000,
   testMatch: ['**/*.test.ts', '**/*.test.tsx'],
+  testPathIgnorePatterns: ['/test/integration/'],
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`],
 };

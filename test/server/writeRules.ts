@@ -38,7 +38,10 @@ function pushContact(store: RecordStore, contact: Contact): Verdict {
   const outcome = store.mergeRecord('contacts', contact);
   if (outcome === 'applied' && contact.deleted) {
     const visits = store.listRecords('visits').filter(visit => visit.contactId === contact.id);
-    visits.forEach(visit => store.saveRecord('visits', toVisitTombstone(visit)));
+    for (const visit of visits.filter(({ deleted }) => !deleted)) {
+      const { updatedAt } = visit.updatedAt > contact.updatedAt ? visit : contact;
+      store.saveRecord('visits', { ...toVisitTombstone(visit), updatedAt });
+    }
   }
   return { outcome, code: null };
 }
