@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -68,6 +69,8 @@ def get_operation_id(route: APIRoute) -> str:
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     context: AppContext = app.state.context
+    # Otherwise each full garbage collection scans every imported module and stalls all requests.
+    gc.freeze()
     async with run_listener(context.settings.database_url, context.hub), run_scheduler(context):
         yield
     await context.engine.dispose()

@@ -3,7 +3,7 @@
 Unbounded values (NUL, lone surrogates, 2**31, year 1) would reach PostgreSQL and answer 500.
 """
 
-from datetime import UTC, date, datetime
+from datetime import UTC, date, datetime, timedelta
 from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
@@ -33,7 +33,9 @@ class Schema(BaseModel):
 
 def normalize_instant(instant: datetime) -> datetime:
     """Convert to UTC and truncate to milliseconds, the precision of the app's timestamps."""
-    return instant.astimezone(UTC).replace(microsecond=instant.microsecond // 1000 * 1000)
+    if excess_microseconds := instant.microsecond % 1000:
+        instant -= timedelta(microseconds=excess_microseconds)
+    return instant.astimezone(UTC)
 
 
 def format_instant(instant: datetime) -> str:
