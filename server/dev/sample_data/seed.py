@@ -16,6 +16,7 @@ from dev.sample_data.reports import build_report
 from dev.sample_data.roster import INVITED_NAMES, PAPER_NAMES, build_roster
 from dev.sample_data.talks import build_talks
 from sheaf import models
+from sheaf.admin_reports.closing import close_month
 from sheaf.domain.enums import Role
 from sheaf.domain.months import (
     add_months,
@@ -112,6 +113,8 @@ async def seed_riverside(database: AsyncSession, random: Random, now: datetime) 
             build_report(random, member, secretary, month, figures[month], now) for month in figures
         ]
     await insert_synced_rows(database, [*reports, *build_talks(secretary, now)], now)
+    for month in months[:-1]:
+        await close_month(database, secretary.congregation, month, expected_totals=None, now=now)
 
 
 async def seed_hilltop(database: AsyncSession, random: Random, now: datetime) -> None:
