@@ -15,6 +15,7 @@ from sheaf.congregations import service
 from sheaf.congregations.schemas import NewCongregation, NewSecretary
 from sheaf.context import AppContext, create_context
 from sheaf.domain.enums import Language
+from sheaf.encryption import UnknownKeyError
 from sheaf.errors import ApiError
 from sheaf.key_rotation import reencrypt_database
 from sheaf.mail.smtp import SmtpMailer
@@ -52,7 +53,7 @@ def run_with_context(run_command: Callable[[AppContext], Awaitable[None]]) -> No
 
     try:
         asyncio.run(run_and_dispose())
-    except ApiError as error:
+    except (ApiError, UnknownKeyError) as error:
         raise SystemExit(str(error)) from None
 
 
@@ -139,6 +140,6 @@ def rotate_keys() -> None:
 
     async def run_command(context: AppContext) -> None:
         row_count = await reencrypt_database(context.session_factory)
-        typer.echo(f"Re-encrypted {row_count} rows. Only older backups still need the other keys.")
+        typer.echo(f"Re-encrypted rows: {row_count}. Only older backups need the other keys.")
 
     run_with_context(run_command)

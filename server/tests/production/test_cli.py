@@ -1,3 +1,5 @@
+import base64
+
 import pytest
 from sqlalchemy import select
 
@@ -70,3 +72,22 @@ async def test_set_secretary_promotes_and_restores_a_member(
 
 def test_set_secretary_refuses_an_unknown_code(set_secretary):
     assert "No congregation has code NOCODE" in set_secretary("NOCODE").stderr
+
+
+async def test_rotate_keys_reports_the_row_count(
+    run_command, environment, settings, factory, member
+):
+    await factory.create_contact(member)
+    [old_key] = settings.encryption_keys
+    environment["ENCRYPTION_KEYS"] += "," + base64.b64encode(old_key.get_secret_value()).decode()
+
+    assert "Re-encrypted rows: 1." in run_command("sheaf-admin", "rotate-keys").stdout
+
+
+async def test_rotate_keys_without_the_old_key_names_the_setting(run_command, factory, member):
+    await factory.create_contact(member)
+
+    result = run_command("sheaf-admin", "rotate-keys")
+
+    assert result.returncode == 1
+    assert result.stderr.startswith("ENCRYPTION_KEYS has no key with id")

@@ -1,3 +1,4 @@
+import asyncio
 from datetime import datetime, timedelta
 from itertools import permutations
 
@@ -12,6 +13,7 @@ from tests.payloads import (
     UPDATED_AT,
     build_report,
     build_unsubmit,
+    pull_records,
     send_report,
 )
 
@@ -131,3 +133,12 @@ async def test_counted_month_survives_unsubmit_and_resubmission(
     response = await send_reports(member_client, build_unsubmit(LATER), build_report(LATEST))
 
     assert (response["outcome"], response["report"]["countedMonth"]) == ("applied", "2026-03")
+
+
+async def test_simultaneous_submissions_merge_into_one_report(member_client):
+    requests = [build_report(instant) for instant in (LATER, EARLIER, LATEST, UPDATED_AT)]
+
+    await asyncio.gather(*(send_report(member_client, request) for request in requests))
+
+    [report] = (await pull_records(member_client))["reports"]
+    assert (report["submittedAt"], report["updatedAt"]) == (EARLIER, LATEST)
