@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
 import { Badge, type BadgeProps } from '../components/Badge';
 import type { SyncState } from '../domain/records';
-import type { TypedRecord } from '../domain/syncedRecords';
+import type { Change } from '../domain/syncedRecords';
 import { useAppSelector } from '../state/hooks';
 import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
 import { stateStyles, TOUCH_TARGET } from '../theme';
@@ -77,7 +77,7 @@ function useSyncBadge(pendingCount: number): BadgeProps {
     : { label: t('sync.syncing'), tone: 'accent', icon: 'cloud-download-outline' };
 }
 
-function countRecords(records: TypedRecord[], syncState: SyncState): number {
+function countRecords(records: Change[], syncState: SyncState): number {
   return records.filter(({ record }) => record.syncState === syncState).length;
 }
 
