@@ -48,7 +48,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:@typescript-eslint/recommended'],
   plugins: ['import'],
-  ignorePatterns: ['android', 'ios', 'build', 'server', 'src/api/generated.ts'],
+  ignorePatterns: ['/android', '/ios', '/build', '/server', 'src/api/generated.ts'],
   settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx', '.js'] } } },
   rules: {
     '@typescript-eslint/no-empty-object-type': [

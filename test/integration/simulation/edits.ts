@@ -2,7 +2,7 @@
 // the record to change and varies its content.
 import { deleteContact, updateContact } from '../../../src/database/contactRepository';
 import { deleteLogEntry, saveLogEntry } from '../../../src/database/logEntryRepository';
-import { updateMonthSetting } from '../../../src/database/monthSettingRepository';
+import { updateMonthSettings } from '../../../src/database/monthSettingRepository';
 import { saveLocalEdit, selectRecords } from '../../../src/database/recordRepository';
 import { submitReport, unsubmitReport } from '../../../src/database/reportRepository';
 import { deleteTalk, saveTalk } from '../../../src/database/talkRepository';
@@ -82,7 +82,7 @@ export const EDITS = {
   ),
 
   editMonthSetting: (transaction, value, now) =>
-    updateMonthSetting(transaction, { month: '2025-10', priorHours: value }, now),
+    updateMonthSettings(transaction, [{ month: '2025-10', priorHours: value }], now),
 
   submitReport(transaction, value, now) {
     const summary = {
