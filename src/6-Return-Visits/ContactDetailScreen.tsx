@@ -27,20 +27,6 @@ export function ContactDetailScreen({
   const [isAddingVisit, setIsAddingVisit] = useState(false);
   const [editedVisit, setEditedVisit] = useState<Visit | null>(null);
 
-  // An open sheet outlives a deletion on another phone, so that its text is not lost unannounced.
-  const sheets = (
-    <>
-      {isAddingVisit && (
-        <AddVisitSheet
-          contactId={contactId}
-          plannedDate={currentData?.contact.nextVisitAt ?? null}
-          onClose={() => setIsAddingVisit(false)}
-        />
-      )}
-      {editedVisit && <EditVisitSheet visit={editedVisit} onClose={() => setEditedVisit(null)} />}
-    </>
-  );
-
   function openContactForm(): void {
     navigation.navigate('ContactForm', { contactId });
   }
@@ -87,7 +73,15 @@ export function ContactDetailScreen({
       ) : (
         <ContactFallbackScreen isDeleted={currentData === null} error={error} onRetry={refetch} />
       )}
-      {sheets}
+      {/* An open sheet keeps its text even if a sync deletes the contact. */}
+      {isAddingVisit && (
+        <AddVisitSheet
+          contactId={contactId}
+          plannedDate={currentData?.contact.nextVisitAt ?? null}
+          onClose={() => setIsAddingVisit(false)}
+        />
+      )}
+      {editedVisit && <EditVisitSheet visit={editedVisit} onClose={() => setEditedVisit(null)} />}
     </>
   );
 }

@@ -4,7 +4,9 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../components/Button';
+import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
+import { Divider } from '../components/Divider';
 import { FormScreen } from '../components/FormScreen';
 import { Notice } from '../components/Notice';
 import { FieldFrame } from '../components/form/FieldFrame';
@@ -67,6 +69,7 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
         </>
       }
     >
+      <PhotoField control={control} />
       <TextField
         control={control}
         name="label"
@@ -95,18 +98,20 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
         onSubmitEditing={() => setFocus('topicText')}
       />
       <TopicsField form={form} />
-      <FieldFrame label={t('nextVisit.title')}>
-        <NextVisitChips value={nextVisitField.value} onChange={nextVisitField.onChange} />
-      </FieldFrame>
-      <FieldFrame label={t('form.status')}>
-        <ChoiceChips
-          label={t('form.status')}
-          options={CONTACT_STATUSES.map(value => ({ value, label: t(`status.${value}`) }))}
-          value={statusField.value}
-          onChange={changeStatus}
-        />
-      </FieldFrame>
-      <PhotoField control={control} />
+      <Card>
+        <FieldFrame label={t('nextVisit.title')}>
+          <NextVisitChips value={nextVisitField.value} onChange={nextVisitField.onChange} />
+        </FieldFrame>
+        <Divider />
+        <FieldFrame label={t('form.status')}>
+          <ChoiceChips
+            label={t('form.status')}
+            options={CONTACT_STATUSES.map(value => ({ value, label: t(`status.${value}`) }))}
+            value={statusField.value}
+            onChange={changeStatus}
+          />
+        </FieldFrame>
+      </Card>
       {discardSheet}
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AddButton } from '../components/AddButton';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { ContactRow } from '../components/ContactRow';
 import { EmptyState } from '../components/EmptyState';
@@ -19,13 +20,14 @@ import { useToday } from '../state/hooks';
 
 interface ContactListProps extends ScrollOptions {
   contacts: ContactSummary[];
+  onAdd(): void;
 }
 
 function getSearchText({ label, address, topics }: ContactSummary): string {
   return [label, address, ...topics].join(' ');
 }
 
-export function ContactList({ contacts, ...scrollOptions }: ContactListProps): ReactElement {
+export function ContactList({ contacts, onAdd, ...scrollOptions }: ContactListProps): ReactElement {
   const { t } = useTranslation('visits');
   const { formatNumber, formatRelativeDate } = useFormatters();
   const today = useToday();
@@ -35,6 +37,7 @@ export function ContactList({ contacts, ...scrollOptions }: ContactListProps): R
   const searchContacts = useMemo(() => createSearch(contacts, getSearchText), [contacts]);
   const searchResults = searchContacts(query);
   const visibleContacts = filterContacts(searchResults, filter, today);
+  const hasMatches = visibleContacts.length > 0;
 
   const sections = SCHEDULE_GROUPS.map(group => ({
     key: group,
@@ -60,33 +63,36 @@ export function ContactList({ contacts, ...scrollOptions }: ContactListProps): R
   }
 
   return (
-    <SectionedList
-      {...scrollOptions}
-      hasAddButton
-      sections={sections}
-      getItemKey={contact => contact.id}
-      renderItem={contact => (
-        <ContactRow contact={contact} detail={getDetail(contact)} today={today} />
-      )}
-      search={{ placeholder: t('list.search'), value: query, onChange: setQuery }}
-      filters={
-        <ChoiceChips<ContactFilter>
-          layout="scroll"
-          label={t('list.filter')}
-          options={filterOptions}
-          value={filter}
-          onChange={setFilter}
-        />
-      }
-      empty={
-        <EmptyState
-          icon="search-outline"
-          title={t('list.noMatchTitle')}
-          message={t('list.noMatchMessage')}
-          action={{ label: t('list.showAll'), onPress: showAllContacts }}
-          actionVariant="outline"
-        />
-      }
-    />
+    <>
+      <SectionedList
+        {...scrollOptions}
+        hasAddButton={hasMatches}
+        sections={sections}
+        getItemKey={contact => contact.id}
+        renderItem={contact => (
+          <ContactRow contact={contact} detail={getDetail(contact)} today={today} />
+        )}
+        search={{ placeholder: t('list.search'), value: query, onChange: setQuery }}
+        filters={
+          <ChoiceChips<ContactFilter>
+            layout="scroll"
+            label={t('list.filter')}
+            options={filterOptions}
+            value={filter}
+            onChange={setFilter}
+          />
+        }
+        empty={
+          <EmptyState
+            icon="search-outline"
+            title={t('list.noMatchTitle')}
+            message={t('list.noMatchMessage')}
+            action={{ label: t('list.showAll'), onPress: showAllContacts }}
+            actionVariant="outline"
+          />
+        }
+      />
+      {hasMatches && <AddButton label={t('list.add')} onPress={onAdd} />}
+    </>
   );
 }

@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { v4 as createUuid } from 'uuid';
 import { Avatar } from '../components/Avatar';
-import { Button } from '../components/Button';
+import { Chip } from '../components/Chip';
+import { ChipRow } from '../components/ChipRow';
+import { Notice } from '../components/Notice';
 import { FieldFrame } from '../components/form/FieldFrame';
 import { useServices } from '../platform/ServicesContext';
 import type { PhotoSource } from '../platform/services';
@@ -23,6 +25,9 @@ export function PhotoField({ control }: { control: Control<ContactValues> }): Re
   const { field: idField } = useController({ control, name: 'photoId' });
   const { field: base64Field } = useController({ control, name: 'photoBase64' });
   const storedUri = usePhotoUri(base64Field.value ? null : idField.value);
+  const photoUri = base64Field.value ? toPhotoUri(base64Field.value) : storedUri;
+  const label = useWatch({ control, name: 'label' });
+  const [isPicking, setIsPicking] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
 
   function setPhoto(base64: string | null): void {
@@ -32,7 +37,9 @@ export function PhotoField({ control }: { control: Control<ContactValues> }): Re
 
   async function pickPhoto(source: PhotoSource): Promise<void> {
     setErrorMessage(undefined);
+    setIsPicking(true);
     const result = await photoPicker.pickPhoto(source).catch(() => ({ status: 'failed' as const }));
+    setIsPicking(false);
     if (result.status === 'picked') {
       setPhoto(result.base64);
     } else if (result.status !== 'cancelled') {
@@ -41,42 +48,39 @@ export function PhotoField({ control }: { control: Control<ContactValues> }): Re
   }
 
   return (
-    <FieldFrame label={t('photo.title')} errorMessage={errorMessage}>
-      {idField.value ? (
-        <View style={styles.row}>
-          <Avatar
-            name=""
-            size={76}
-            photoUri={base64Field.value ? toPhotoUri(base64Field.value) : storedUri}
-          />
-          <Button
-            label={t('photo.remove')}
-            icon="trash-outline"
-            variant="flat"
-            color="danger"
-            onPress={() => setPhoto(null)}
-          />
+    <>
+      <View style={styles.row}>
+        <Avatar name={label} photoUri={photoUri} size={64} />
+        <View style={styles.controls}>
+          <FieldFrame label={t('photo.title')}>
+            <ChipRow>
+              {idField.value ? (
+                <Chip
+                  label={t('photo.remove')}
+                  icon="trash-outline"
+                  onPress={() => setPhoto(null)}
+                />
+              ) : (
+                SOURCES.map(({ source, icon }) => (
+                  <Chip
+                    key={source}
+                    label={t(`photo.${source}`)}
+                    icon={icon}
+                    isDisabled={isPicking}
+                    onPress={() => pickPhoto(source)}
+                  />
+                ))
+              )}
+            </ChipRow>
+          </FieldFrame>
         </View>
-      ) : (
-        <View style={styles.row}>
-          {SOURCES.map(({ source, icon }) => (
-            <Button
-              key={source}
-              label={t(`photo.${source}`)}
-              icon={icon}
-              variant="outline"
-              isCompact
-              onPress={() => pickPhoto(source)}
-              style={styles.sourceButton}
-            />
-          ))}
-        </View>
-      )}
-    </FieldFrame>
+      </View>
+      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  sourceButton: { flexGrow: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  controls: { flex: 1 },
 });

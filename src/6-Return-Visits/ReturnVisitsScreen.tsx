@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AddButton } from '../components/AddButton';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
@@ -47,12 +46,7 @@ export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>):
         </ScreenScroll>
       );
     }
-    return (
-      <>
-        <ContactList contacts={contacts} {...refreshProps} />
-        <AddButton label={t('list.add')} onPress={openContactForm} />
-      </>
-    );
+    return <ContactList contacts={contacts} onAdd={openContactForm} {...refreshProps} />;
   }
 
   return <SectionScreen title={t('title')}>{renderContent()}</SectionScreen>;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, Text, View } from 'react-native';
 import { createThemedStyles, FONTS } from '../theme';
+import { Icon } from './Icon';
 
 interface AvatarProps {
   name: string;
@@ -19,6 +20,14 @@ function getInitials(name: string): string {
 
 export function Avatar({ name, photoUri, size = 42 }: AvatarProps): ReactElement {
   const styles = useStyles();
+  const initials = getInitials(name);
+  const placeholder = initials ? (
+    <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.43 }]}>
+      {initials}
+    </Text>
+  ) : (
+    <Icon name="person-outline" size={size * 0.43} />
+  );
   return (
     <View
       aria-hidden
@@ -27,9 +36,7 @@ export function Avatar({ name, photoUri, size = 42 }: AvatarProps): ReactElement
       {photoUri ? (
         <Image source={{ uri: photoUri }} resizeMethod="resize" style={StyleSheet.absoluteFill} />
       ) : (
-        <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.43 }]}>
-          {getInitials(name)}
-        </Text>
+        placeholder
       )}
     </View>
   );
