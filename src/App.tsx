@@ -7,8 +7,8 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { LaunchScreen } from './navigation/LaunchScreen';
 import { ServicesContext } from './platform/ServicesContext';
 import type { Services } from './platform/services';
+import { StartupFailureScreen } from './startup/StartupFailureScreen';
 import { useAppSelector } from './state/hooks';
-import { selectSessionStatus } from './state/sessionSlice';
 import { startApp } from './state/startApp';
 import { createAppStore } from './state/store';
 import { ThemeContext, themes } from './theme';
@@ -29,7 +29,6 @@ export function App({ services }: { services: Services }): ReactElement {
 }
 
 function ThemedApp(): ReactElement {
-  const status = useAppSelector(selectSessionStatus);
   const appearance = useAppSelector(state => state.settings.appearance);
   const systemAppearance = useColorScheme() === 'light' ? 'light' : 'dark';
   const theme = themes[appearance === 'system' ? systemAppearance : appearance];
@@ -37,8 +36,17 @@ function ThemedApp(): ReactElement {
   return (
     <ThemeContext value={theme}>
       <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-      {status === 'starting' ? <LaunchScreen /> : <AppNavigation />}
+      <AppContent />
       <ToastHost />
     </ThemeContext>
   );
+}
+
+function AppContent(): ReactElement {
+  const isStarting = useAppSelector(state => state.session.isStarting);
+  const startupFailure = useAppSelector(state => state.session.startupFailure);
+  if (isStarting) {
+    return <LaunchScreen />;
+  }
+  return startupFailure ? <StartupFailureScreen failure={startupFailure} /> : <AppNavigation />;
 }

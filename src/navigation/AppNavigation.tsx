@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { useServices } from '../platform/ServicesContext';
+import { ErrorBoundary } from '../startup/ErrorBoundary';
 import { useTheme } from '../theme';
 import { RootStack } from './RootStack';
 import { openLink } from './deepLinks';
@@ -29,8 +30,11 @@ export function AppNavigation(): ReactElement {
   }, [links, navigation]);
 
   return (
-    <NavigationContainer ref={navigation} theme={navigationTheme}>
-      <RootStack />
-    </NavigationContainer>
+    // The boundary is below the effect, so recovering does not open the launch link again.
+    <ErrorBoundary>
+      <NavigationContainer ref={navigation} theme={navigationTheme}>
+        <RootStack />
+      </NavigationContainer>
+    </ErrorBoundary>
   );
 }
