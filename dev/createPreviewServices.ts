@@ -1,4 +1,5 @@
 import type { Services } from '../src/platform/services';
+import { createWebSocketPushGateway } from '../src/sync/webSocketPushGateway';
 import { BarCanvas } from './browser/BarCanvas';
 import { DatePicker } from './browser/DatePicker';
 import { DownloadShareSheet } from './browser/DownloadShareSheet';
@@ -7,18 +8,18 @@ import { files, photoPicker } from './browser/pickers';
 import { createBrowserStorage } from './browser/storage';
 import { FakeClock } from './fakes/FakeClock';
 import { FakeConnectivity } from './fakes/FakeConnectivity';
+import { FakeHomeWidget } from './fakes/FakeHomeWidget';
 import { FakeKeystore } from './fakes/FakeKeystore';
 import { FakeLinkSource } from './fakes/FakeLinkSource';
 import { FakeNotificationScheduler } from './fakes/FakeNotificationScheduler';
-import { FakePushGateway } from './fakes/FakePushGateway';
 
 export interface PreviewServices extends Services {
   clock: FakeClock;
   keystore: FakeKeystore;
   links: FakeLinkSource;
   notifications: FakeNotificationScheduler;
-  pushGateway: FakePushGateway;
   shareSheet: DownloadShareSheet;
+  widget: FakeHomeWidget;
 }
 
 export function createPreviewServices(): PreviewServices {
@@ -30,8 +31,6 @@ export function createPreviewServices(): PreviewServices {
   window.addEventListener('online', () => connectivity.setOnline(true));
   window.addEventListener('offline', () => connectivity.setOnline(false));
 
-  const pushGateway = new FakePushGateway();
-
   return {
     apiUrl: import.meta.env.VITE_API_URL ?? 'http://localhost:8000',
     deviceLocale: navigator.language,
@@ -40,11 +39,10 @@ export function createPreviewServices(): PreviewServices {
     settingsStorage: createBrowserStorage('settings'),
     databaseDriver,
     connectivity,
-    notifications: new FakeNotificationScheduler(),
+    notifications: new FakeNotificationScheduler(clock),
     links: new FakeLinkSource(),
-    pushGateway,
-    createPushGateway: () => pushGateway,
-    widget: { requestUpdate: async () => {} },
+    createPushGateway: createWebSocketPushGateway,
+    widget: new FakeHomeWidget(),
     photoPicker,
     files,
     shareSheet: new DownloadShareSheet(),

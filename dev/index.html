@@ -35,6 +35,7 @@
   </head>
   <body>
     <div id="root"></div>
+    <aside id="launcher" aria-label="Phone home screen"></aside>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

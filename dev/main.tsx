@@ -1,6 +1,7 @@
 // The preview's entry point: the phone app in a browser, with stand-ins for the operating system.
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
+import { Launcher } from './browser/Launcher';
 import { loadFonts } from './browser/loadFonts';
 import { createPreviewServices, type PreviewServices } from './createPreviewServices';
 
@@ -17,3 +18,6 @@ window.dispatchEvent(new Event('sheaf:configure'));
 
 await loadFonts();
 createRoot(document.getElementById('root') as HTMLElement).render(<App services={window.sheaf} />);
+createRoot(document.getElementById('launcher') as HTMLElement).render(
+  <Launcher services={window.sheaf} />,
+);

@@ -3,6 +3,7 @@ import { FakeClock } from '../dev/fakes/FakeClock';
 import { FakeConnectivity } from '../dev/fakes/FakeConnectivity';
 import { FakeDatabaseDriver } from '../dev/fakes/FakeDatabaseDriver';
 import { FakeFiles } from '../dev/fakes/FakeFiles';
+import { FakeHomeWidget } from '../dev/fakes/FakeHomeWidget';
 import { FakeKeystore } from '../dev/fakes/FakeKeystore';
 import { FakeLinkSource } from '../dev/fakes/FakeLinkSource';
 import { FakeNotificationScheduler } from '../dev/fakes/FakeNotificationScheduler';
@@ -39,11 +40,11 @@ export function createTestServices(apiUrl: string, now: string) {
     settingsStorage: new FakeSettingsStorage(),
     databaseDriver: new FakeDatabaseDriver(),
     connectivity: new FakeConnectivity(),
-    notifications: new FakeNotificationScheduler(),
+    notifications: new FakeNotificationScheduler(clock),
     links: new FakeLinkSource(),
     pushGateway,
     createPushGateway: () => pushGateway,
-    widget: { requestUpdate: async () => {} },
+    widget: new FakeHomeWidget(),
     photoPicker: new FakePhotoPicker(),
     files: new FakeFiles(),
     shareSheet: new FakeShareSheet(),

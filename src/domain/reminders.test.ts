@@ -40,7 +40,10 @@ describe('report reminders', () => {
   });
 
   test('fire on the deadline day when daysBefore is 0', () => {
-    const settings = { ...DEFAULT_REMINDER_SETTINGS, daysBefore: 0 };
+    const settings = {
+      ...DEFAULT_REMINDER_SETTINGS,
+      reportReminder: { enabled: true, daysBefore: 0 },
+    };
 
     const [reminder] = computeSchedule({ settings }).reportReminders;
 
@@ -74,14 +77,17 @@ describe('report reminders', () => {
   });
 
   test('are empty when switched off', () => {
-    const settings = { ...DEFAULT_REMINDER_SETTINGS, enabled: false };
+    const settings = {
+      ...DEFAULT_REMINDER_SETTINGS,
+      reportReminder: { enabled: false, daysBefore: 3 },
+    };
 
     expect(listReminderMonths({ settings })).toEqual([]);
   });
 });
 
 describe('visit reminders', () => {
-  const settings = { ...DEFAULT_REMINDER_SETTINGS, visitsEnabled: true };
+  const settings = { ...DEFAULT_REMINDER_SETTINGS, visitReminder: { enabled: true } };
 
   test('are off by default', () => {
     expect(computeSchedule({ nextVisitDates: ['2026-03-05'] }).visitReminders).toEqual([]);

@@ -4,17 +4,13 @@ import { getCongregationDate, getDeadlineDate, isReportOpen } from './deadlines'
 import type { CalendarDate, Congregation, Month, Profile } from './records';
 
 export interface ReminderSettings {
-  /** Whether the report reminder is on. */
-  enabled: boolean;
-  daysBefore: number;
-  /** Whether the morning reminder of return visits is on. */
-  visitsEnabled: boolean;
+  reportReminder: { enabled: boolean; daysBefore: number };
+  visitReminder: { enabled: boolean };
 }
 
 export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = {
-  enabled: true,
-  daysBefore: 3,
-  visitsEnabled: false,
+  reportReminder: { enabled: true, daysBefore: 3 },
+  visitReminder: { enabled: false },
 };
 export const MAX_DAYS_BEFORE = 7;
 
@@ -25,12 +21,15 @@ const VISIT_REMINDER_TIME = '08:00';
 const REPORT_REMINDER_COUNT = 3;
 const MAX_VISIT_REMINDER_COUNT = 30;
 
-export interface ReminderInput extends Profile {
-  now: Date;
-  settings: ReminderSettings;
+export interface ReminderRecords {
   submittedMonths: Month[];
   /** One date for each contact who has a planned visit. */
   nextVisitDates: CalendarDate[];
+}
+
+export interface ReminderInput extends ReminderRecords, Profile {
+  now: Date;
+  settings: ReminderSettings;
 }
 
 export interface ReportReminder {
@@ -56,23 +55,24 @@ export interface ReminderSchedule {
 
 export function computeReminderSchedule(input: ReminderInput): ReminderSchedule {
   return {
-    reportReminders: input.settings.enabled ? listReportReminders(input) : [],
-    visitReminders: input.settings.visitsEnabled ? listVisitReminders(input) : [],
+    reportReminders: input.settings.reportReminder.enabled ? listReportReminders(input) : [],
+    visitReminders: input.settings.visitReminder.enabled ? listVisitReminders(input) : [],
   };
 }
 
 function listReportReminders(input: ReminderInput): ReportReminder[] {
   const { now, member, congregation, settings, submittedMonths } = input;
+  const { daysBefore } = settings.reportReminder;
   const previousMonth = addMonths(getMonthOfDate(getCongregationDate(now, congregation)), -1);
 
   const reminders: ReportReminder[] = [];
   let month = previousMonth < member.firstReportMonth ? member.firstReportMonth : previousMonth;
   while (reminders.length < REPORT_REMINDER_COUNT) {
-    const date = addDays(getDeadlineDate(month, congregation), -settings.daysBefore);
+    const date = addDays(getDeadlineDate(month, congregation), -daysBefore);
     const fireAt = getFireTime(date, REPORT_REMINDER_TIME, congregation);
     if (fireAt > now && !submittedMonths.includes(month)) {
       const canSubmit = isReportOpen(month, congregation, fireAt);
-      reminders.push({ fireAt, month, daysLeft: settings.daysBefore, canSubmit });
+      reminders.push({ fireAt, month, daysLeft: daysBefore, canSubmit });
     }
     month = addMonths(month, 1);
   }

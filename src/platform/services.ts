@@ -100,9 +100,15 @@ export interface MessageChannel {
   onMessage(listener: (message: ServerMessage) => void): Unsubscribe;
 }
 
+/** The launcher stores the widget as an unencrypted image, so it shows nothing but hours. */
+export type WidgetContent =
+  | { status: 'ready'; month: Month; totalMinutes: number; goalHours: number | null }
+  | { status: 'signedOut' | 'unavailable' };
+
 export interface HomeWidget {
-  /** Redraws each placed widget from the local database. */
-  requestUpdate(): Promise<void>;
+  /** Whether the home screen has at least one widget. Always false on iOS. */
+  isPlaced(): Promise<boolean>;
+  drawContent(content: WidgetContent): Promise<void>;
 }
 
 export type PhotoSource = 'camera' | 'library';

@@ -1,19 +1,18 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Language } from '../domain/records';
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '../domain/reminders';
 import type { SettingsStorage } from '../platform/services';
 import { sessionClosed } from './sessionSlice';
 import type { AppThunk } from './store';
 
 export type Appearance = 'dark' | 'light' | 'system';
 
-export interface Settings {
+export interface Settings extends ReminderSettings {
   /** Null follows the phone's language. */
   language: Language | null;
   /** The language that this phone last sent to the server. */
   syncedLanguage: Language | null;
   appearance: Appearance;
-  reportReminder: { enabled: boolean; daysBefore: number };
-  visitReminder: { enabled: boolean };
 }
 
 const STORAGE_KEY = 'settings';
@@ -22,8 +21,7 @@ const DEFAULT_SETTINGS: Settings = {
   language: null,
   syncedLanguage: null,
   appearance: 'dark',
-  reportReminder: { enabled: true, daysBefore: 3 },
-  visitReminder: { enabled: false },
+  ...DEFAULT_REMINDER_SETTINGS,
 };
 
 export const settingsSlice = createSlice({

@@ -1,5 +1,8 @@
 import { applyLanguage } from '../i18n';
 import type { Unsubscribe } from '../platform/services';
+import { startPushNotifications } from '../reminders/startPushNotifications';
+import { startReminders } from '../reminders/startReminders';
+import { startWidgetUpdates } from '../widget/startWidgetUpdates';
 import { clockTicked, readClock } from './clockSlice';
 import { startConnectionTriggers } from './connectionTriggers';
 import { addAppListener } from './listeners';
@@ -21,6 +24,9 @@ export function startApp(): AppThunk<Unsubscribe> {
         }),
       ),
       dispatch(startConnectionTriggers()),
+      dispatch(startReminders()),
+      dispatch(startPushNotifications()),
+      dispatch(startWidgetUpdates()),
     ];
     dispatch(restoreSession());
     return () => subscriptions.forEach(unsubscribe => unsubscribe());

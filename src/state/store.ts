@@ -14,6 +14,7 @@ import { SyncScheduler } from '../sync/SyncScheduler';
 import type { AppContext } from './AppContext';
 import { clockSlice, readClock } from './clockSlice';
 import { localApi } from './localApi';
+import { remindersSlice } from './remindersSlice';
 import { serverApi } from './serverApi';
 import { sessionClosed, sessionSlice } from './sessionSlice';
 import { settingsSlice } from './settingsSlice';
@@ -23,6 +24,7 @@ import { runSyncCycle } from './syncThunks';
 
 const rootReducer = combineSlices(
   clockSlice,
+  remindersSlice,
   sessionSlice,
   settingsSlice,
   signInSlice,

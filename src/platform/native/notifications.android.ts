@@ -1,4 +1,3 @@
-import { t } from 'i18next';
 import notifee, {
   AndroidImportance,
   AuthorizationStatus,
@@ -8,6 +7,8 @@ import notifee, {
   type NotificationSettings,
   TriggerType,
 } from 'react-native-notify-kit';
+import { i18n } from '../../i18n';
+import { Emitter } from '../Emitter';
 import type {
   LinkSource,
   LocalNotification,
@@ -17,7 +18,7 @@ import type {
 
 const CHANNEL_ID = 'reminders';
 
-const urlListeners = new Set<(url: string) => void>();
+const tappedUrls = new Emitter<string>();
 
 // Android reports a tap as a background event unless the app is visible.
 notifee.onBackgroundEvent(async event => handleEvent(event));
@@ -56,16 +57,13 @@ export const notificationLinks: LinkSource = {
     return getUrl(initialNotification?.notification);
   },
 
-  onUrl(listener) {
-    urlListeners.add(listener);
-    return () => urlListeners.delete(listener);
-  },
+  onUrl: listener => tappedUrls.addListener(listener),
 };
 
 function handleEvent({ type, detail }: Event): void {
   const url = getUrl(detail.notification);
   if (type === EventType.PRESS && url) {
-    urlListeners.forEach(listener => listener(url));
+    tappedUrls.notifyListeners(url);
   }
 }
 
@@ -76,7 +74,7 @@ function getUrl(notification: Notification | undefined): string | null {
 
 /** Creating an existing channel updates its name and keeps the user's settings for it. */
 async function createChannel(): Promise<void> {
-  const name = t('reminders:title');
+  const name = i18n.t('reminders:title');
   await notifee.createChannel({ id: CHANNEL_ID, name, importance: AndroidImportance.HIGH });
 }
 

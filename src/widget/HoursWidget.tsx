@@ -1,0 +1,184 @@
+// The library calls these components as plain functions, so they cannot use hooks or fragments.
+import type { ComponentType, ReactElement } from 'react';
+import type {
+  FlexWidgetProps,
+  FlexWidgetStyle,
+  HexColor,
+  SvgWidgetProps,
+  TextWidgetProps,
+  TextWidgetStyle,
+} from 'react-native-android-widget';
+import { displayName as appName } from '../../app.json';
+import { MINUTES_PER_HOUR } from '../domain/duration';
+import { getGoalRatio } from '../domain/pace';
+import { i18n } from '../i18n';
+import { capitalize, getFormatters } from '../i18n/formatters';
+import { LINK_PREFIX } from '../navigation/deepLinks';
+import type { WidgetContent } from '../platform/services';
+import { FONTS, RADIUS, SPACING, type ColorName, type Theme } from '../theme';
+
+/** Playfair Display's lining digits, as a font of their own: a widget cannot set `fontVariant`. */
+const FIGURE_FONT = 'SheafFigures-Bold';
+/** Android takes whole numbers as layout weights. */
+const PROGRESS_WEIGHT = 1000;
+
+/** The library's elements. They are a parameter because the library does not load in a browser. */
+export interface WidgetElements {
+  FlexWidget: ComponentType<FlexWidgetProps>;
+  SvgWidget: ComponentType<SvgWidgetProps>;
+  TextWidget: ComponentType<TextWidgetProps>;
+}
+
+interface Toolkit extends WidgetElements {
+  colors: Record<ColorName, HexColor>;
+}
+
+type WithToolkit<Props> = Props & { toolkit: Toolkit };
+type Hours = Extract<WidgetContent, { status: 'ready' }>;
+
+export function renderHoursWidget(
+  content: WidgetContent,
+  theme: Theme,
+  elements: WidgetElements,
+): ReactElement {
+  const toolkit = { ...elements, colors: theme.colors as Toolkit['colors'] };
+  return content.status === 'ready' ? (
+    <HoursCard {...content} toolkit={toolkit} />
+  ) : (
+    <MessageCard message={i18n.t(`widget:${content.status}`)} toolkit={toolkit} />
+  );
+}
+
+function HoursCard({ toolkit, ...hours }: WithToolkit<Hours>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = toolkit;
+  const { month, totalMinutes, goalHours } = hours;
+  const { formatMonth, formatNumber } = getFormatters();
+  return (
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={describeHours(hours)}
+      style={{ ...styles.card, backgroundColor: colors.background }}
+    >
+      <FlexWidget style={styles.row}>
+        <FlexWidget style={styles.summary}>
+          <TextWidget
+            text={capitalize(formatMonth(month))}
+            maxLines={1}
+            style={{ ...styles.label, color: colors.textMuted }}
+          />
+          <HoursFigure figure={formatNumber(totalMinutes / MINUTES_PER_HOUR)} toolkit={toolkit} />
+        </FlexWidget>
+        <LogButton toolkit={toolkit} />
+      </FlexWidget>
+      {goalHours !== null && (
+        <GoalProgress ratio={getGoalRatio(totalMinutes, goalHours)} toolkit={toolkit} />
+      )}
+    </FlexWidget>
+  );
+}
+
+function HoursFigure({ toolkit, figure }: WithToolkit<{ figure: string }>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = toolkit;
+  // The widget cannot grow, so a figure such as "123.75" shrinks to fit beside the button.
+  const fontSize = figure.length > 4 ? 34 : 46;
+  return (
+    <FlexWidget style={styles.figureRow}>
+      <TextWidget
+        text={figure}
+        allowFontScaling={false}
+        style={{ fontFamily: FIGURE_FONT, fontSize, color: colors.text }}
+      />
+      <TextWidget
+        text={i18n.t('units.hourSymbol')}
+        allowFontScaling={false}
+        maxLines={1}
+        style={{ ...styles.unit, color: colors.textMuted }}
+      />
+    </FlexWidget>
+  );
+}
+
+function LogButton({ toolkit }: { toolkit: Toolkit }): ReactElement {
+  const { FlexWidget, SvgWidget, colors } = toolkit;
+  const plusIcon = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">
+    <path d="M12 3v18M3 12h18" stroke="${colors.onPrimary}" stroke-width="2" stroke-linecap="round"/>
+  </svg>`;
+  return (
+    <FlexWidget
+      clickAction="OPEN_URI"
+      clickActionData={{ uri: `${LINK_PREFIX}log` }}
+      accessibilityLabel={i18n.t('widget:log')}
+      style={{ ...styles.button, backgroundColor: colors.primary }}
+    >
+      <SvgWidget svg={plusIcon} style={styles.icon} />
+    </FlexWidget>
+  );
+}
+
+function GoalProgress({ toolkit, ratio }: WithToolkit<{ ratio: number }>): ReactElement {
+  const { FlexWidget, colors } = toolkit;
+  const filledWeight = Math.round(ratio * PROGRESS_WEIGHT);
+  return (
+    <FlexWidget style={{ ...styles.track, backgroundColor: colors.surfaceRaised }}>
+      <FlexWidget
+        style={{ ...styles.segment, flex: filledWeight, backgroundColor: colors.accent }}
+      />
+      <FlexWidget style={{ ...styles.segment, flex: PROGRESS_WEIGHT - filledWeight }} />
+    </FlexWidget>
+  );
+}
+
+function MessageCard({ toolkit, message }: WithToolkit<{ message: string }>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = toolkit;
+  return (
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={message}
+      style={{ ...styles.card, backgroundColor: colors.background }}
+    >
+      <TextWidget text={appName} style={{ ...styles.title, color: colors.text }} />
+      <TextWidget text={message} style={{ ...styles.label, color: colors.accent }} />
+    </FlexWidget>
+  );
+}
+
+function describeHours({ month, totalMinutes, goalHours }: Hours): string {
+  const { formatHours, formatMonth } = getFormatters();
+  const values = { month: formatMonth(month), hours: formatHours(totalMinutes / MINUTES_PER_HOUR) };
+  return goalHours === null
+    ? i18n.t('widget:summary', values)
+    : i18n.t('widget:summaryWithGoal', { ...values, goal: formatHours(goalHours) });
+}
+
+const styles = {
+  card: {
+    width: 'match_parent',
+    height: 'match_parent',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.sheet,
+  },
+  row: { width: 'match_parent', flexDirection: 'row', alignItems: 'center' },
+  summary: { width: 0, flex: 1 },
+  // Android aligns the texts of a top-aligned row by their baselines.
+  figureRow: { flexDirection: 'row' },
+  label: { fontFamily: FONTS.medium, fontSize: 14 },
+  title: { fontFamily: FONTS.display, fontSize: 28 },
+  unit: { fontFamily: FONTS.display, fontSize: 22, marginLeft: SPACING.sm },
+  button: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.card,
+  },
+  icon: { width: 24, height: 24 },
+  track: {
+    width: 'match_parent',
+    height: 8,
+    flexDirection: 'row',
+    marginTop: SPACING.sm,
+    borderRadius: 4,
+  },
+  segment: { width: 0, height: 'match_parent', borderRadius: 4 },
+} satisfies Record<string, FlexWidgetStyle & TextWidgetStyle>;
