@@ -1,0 +1,14 @@
+import { execFileSync } from 'node:child_process';
+
+export const PLATFORMS = ['android', 'ios'] as const;
+export type Platform = (typeof PLATFORMS)[number];
+
+/** Returns the command's standard output, and throws if its exit code is not 0. */
+export function runReactNative(command: string, options: Record<string, string> = {}): string {
+  const optionArguments = Object.entries(options).map(([name, value]) => `--${name}=${value}`);
+  return execFileSync(
+    process.execPath,
+    ['node_modules/react-native/cli.js', command, ...optionArguments],
+    { encoding: 'utf8' },
+  );
+}
