@@ -26,7 +26,13 @@ export function ElapsedTime({ timer }: { timer: Timer }): ReactElement {
   );
 
   return (
-    <AppText role="timer" variant="statistic" color={timer.runningSince ? 'accent' : 'text'}>
+    <AppText
+      role="timer"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      variant="statistic"
+      color={timer.runningSince ? 'accent' : 'text'}
+    >
       {elapsedTime}
     </AppText>
   );

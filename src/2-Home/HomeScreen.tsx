@@ -79,7 +79,9 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
   const summary = useMemo(() => summarizeMonth(input, getMonthOfDate(input.today)), [input]);
   const reportSummary = useMemo(() => summarizeMonth(input, getHomeReportMonth(input)), [input]);
 
-  const isLogEmpty = input.entryTotals.length === 0;
+  const isNewMember = [input.entryTotals, input.visitTotals, input.reports].every(
+    list => list.length === 0,
+  );
   const isTrackingHours = summary.reportingRole !== 'publisher' || summary.goalHours !== null;
   const isReportDue = ['due', 'overdue'].includes(reportSummary.reportState);
   // A screen has one raised button, and a publisher's due report takes it.
@@ -97,12 +99,12 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
         </HoursCard>
       ) : (
         <TotalsCard summary={summary}>
-          {!isLogEmpty && <Button {...logAction} variant={logVariant} />}
+          {!isNewMember && <Button {...logAction} variant={logVariant} />}
           {deadlineLink}
         </TotalsCard>
       )}
       <TimerCard input={input} />
-      {isLogEmpty && (
+      {isNewMember && (
         <EmptyState
           icon="time-outline"
           title={t('empty.title')}

@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { SplitRow } from '../components/SplitRow';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import { useFormatters } from '../i18n/formatters';
-import { textStyles } from '../theme';
+import { SPACING, textStyles } from '../theme';
 
 interface HoursFigureProps {
   minutes: number;
@@ -17,7 +17,7 @@ export function HoursFigure({ minutes, badge }: HoursFigureProps): ReactElement 
   const { formatNumber } = useFormatters();
   return (
     <SplitRow>
-      <AppText variant="hero">
+      <AppText variant="hero" style={styles.figure}>
         {formatNumber(minutes / MINUTES_PER_HOUR)}{' '}
         <AppText variant="statistic" color="textMuted" style={styles.unit}>
           {t('units.hourSymbol')}
@@ -29,6 +29,7 @@ export function HoursFigure({ minutes, badge }: HoursFigureProps): ReactElement 
 }
 
 const styles = StyleSheet.create({
+  figure: { marginTop: -SPACING.sm },
   // Android applies a nested text's line height to the whole line, which would clip the figure.
   unit: { lineHeight: textStyles.hero.lineHeight },
 });

@@ -7,9 +7,7 @@ import type { SyncState } from '../domain/records';
 import type { Change } from '../domain/syncedRecords';
 import { useAppSelector } from '../state/hooks';
 import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
-import { stateStyles, TOUCH_TARGET } from '../theme';
-
-const REJECTED_MARK = { tone: 'danger', icon: 'alert-circle-outline' } as const;
+import { SPACING, stateStyles, TOUCH_TARGET } from '../theme';
 
 export function SyncChip(): ReactElement | null {
   const { isLoading, pendingCount, rejectedCount } = useListUnsyncedRecordsQuery(undefined, {
@@ -53,7 +51,10 @@ function SyncButton({
       onPress={() => navigation.navigate('SyncStatus')}
       style={({ pressed }) => [styles.button, pressed && stateStyles.pressed]}
     >
-      <Badge {...badge} {...(rejectedCount > 0 && REJECTED_MARK)} />
+      <Badge {...badge} />
+      {rejectedCount > 0 && (
+        <Badge label={String(rejectedCount)} tone="danger" icon="alert-circle" />
+      )}
     </Pressable>
   );
 }
@@ -82,5 +83,5 @@ function countRecords(records: Change[], syncState: SyncState): number {
 }
 
 const styles = StyleSheet.create({
-  button: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+  button: { minHeight: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.sm,
   },
-  time: { flexGrow: 12 },
+  // With a fixed basis, the changing width of the digits cannot make the buttons wrap.
+  time: { flexGrow: 12, flexBasis: 104 },
   button: { flexGrow: 1, paddingHorizontal: SPACING.md },
 });

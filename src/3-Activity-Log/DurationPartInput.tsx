@@ -71,6 +71,6 @@ export function DurationPartInput({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  part: { flexDirection: 'row', alignItems: 'baseline' },
+  part: { flexDirection: 'row', alignItems: 'baseline', gap: 2 },
   input: { padding: 0, textAlign: 'center', color: colors.text },
 }));

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -49,7 +49,7 @@ export function LogEntryForm({
   const { t } = useTranslation(['log', 'common']);
   const navigation = useNavigation();
   const [id] = useState(() => storedEntry?.id ?? createUuid());
-  const { control, handleSubmit, formState } = useForm<LogEntryValues>({
+  const { control, handleSubmit, trigger, formState } = useForm<LogEntryValues>({
     defaultValues: toFormValues(storedEntry ?? { date: initialDate, minutes: timerMinutes }),
   });
   const [date, duration, isCredit] = useWatch({ control, name: ['date', 'duration', 'isCredit'] });
@@ -60,6 +60,14 @@ export function LogEntryForm({
     excludedEntryId: id,
   });
   const unloggedVisitCount = countUnloggedVisits(dayTotals);
+  const { isSubmitted } = formState;
+  // An error about the 24-hour limit must not outlive the date that it was about.
+  useEffect(() => {
+    if (isSubmitted) {
+      trigger('duration');
+    }
+  }, [dayTotals, isSubmitted, trigger]);
+
   const isFromTimer = timerMinutes !== undefined;
   const entryMutation = useSaveLogEntryMutation();
   const timerEntryMutation = useSaveTimerEntryMutation();

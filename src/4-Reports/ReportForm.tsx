@@ -36,6 +36,8 @@ export function ReportForm({ summary, initialAnswer }: ReportFormProps): ReactEl
   const { control, handleSubmit, formState } = form;
   const { discardSheet } = useDiscardGuard(Object.keys(formState.dirtyFields).length > 0);
   const [submission, setSubmission] = useState<ReportSubmission | null>(null);
+  // The field that has the error can be scrolled out of view, so the footer points to it.
+  const hasErrors = Object.keys(formState.errors).length > 0;
 
   function requestConfirmation(values: ReportValues): void {
     Keyboard.dismiss();
@@ -47,8 +49,8 @@ export function ReportForm({ summary, initialAnswer }: ReportFormProps): ReactEl
       summary={summary}
       footer={
         <>
-          <AppText variant="secondary" color="textMuted" isCentered>
-            {t('privacy')}
+          <AppText variant="secondary" color={hasErrors ? 'danger' : 'textMuted'} isCentered>
+            {hasErrors ? t('checkAnswers') : t('privacy')}
           </AppText>
           <Button
             label={t('submit')}
