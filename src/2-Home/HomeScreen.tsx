@@ -24,6 +24,7 @@ import { ServiceYearCard } from './ServiceYearCard';
 import { SyncChip } from './SyncChip';
 import { TimerCard } from './TimerCard';
 import { TotalsCard } from './TotalsCard';
+import { UpNext } from './UpNext';
 import { useIsFirstSyncPending } from './useIsFirstSyncPending';
 import { useLogAction } from './useLogAction';
 
@@ -113,6 +114,7 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
           actionVariant={logVariant}
         />
       )}
+      <UpNext />
       {summary.reportingRole === 'regular' && <ServiceYearCard input={input} />}
       <AssistantMonthRow summary={summary} />
     </>

@@ -7,6 +7,7 @@ import { SectionScreen } from '../components/SectionScreen';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useListContactsQuery } from '../state/contactEndpoints';
+import { useAppSelector } from '../state/hooks';
 import { useSyncRefresh } from '../state/useSyncRefresh';
 import { ContactList } from './ContactList';
 
@@ -14,6 +15,7 @@ export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>):
   const { t } = useTranslation(['visits', 'common']);
   const { data: contacts, error, refetch } = useListContactsQuery();
   const refreshProps = useSyncRefresh();
+  const hasSynced = useAppSelector(state => state.sync.lastSyncedAt !== null);
 
   function openContactForm(): void {
     navigation.navigate('ContactForm');
@@ -38,9 +40,9 @@ export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>):
       return (
         <ScreenScroll {...refreshProps}>
           <EmptyState
-            icon="people-outline"
-            title={t('list.emptyTitle')}
-            message={t('list.emptyMessage')}
+            icon={hasSynced ? 'people-outline' : 'cloud-download-outline'}
+            title={hasSynced ? t('list.emptyTitle') : t('list.firstSyncTitle')}
+            message={hasSynced ? t('list.emptyMessage') : t('list.firstSyncMessage')}
             action={{ label: t('common:actions.add'), icon: 'add', onPress: openContactForm }}
           />
         </ScreenScroll>
