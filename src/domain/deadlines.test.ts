@@ -1,10 +1,23 @@
 import { buildCongregation } from '../../test/builders';
-import { countDaysLeft, getDeadlineDate, isPastDeadline, isReportOpen } from './deadlines';
+import {
+  countDaysLeft,
+  getDeadlineDate,
+  getNextDueMonth,
+  isPastDeadline,
+  isReportOpen,
+} from './deadlines';
 
 const congregation = buildCongregation({ deadlineDay: 20, timezone: 'America/New_York' });
 
 test("December's deadline falls in the next year", () => {
   expect(getDeadlineDate('2026-12', congregation)).toBe('2027-01-20');
+});
+
+test.each([
+  ['2026-04-20', '2026-03'],
+  ['2026-04-21', '2026-04'],
+])('on %s the next deadline is that of %s', (date, expected) => {
+  expect(getNextDueMonth(congregation, date)).toBe(expected);
 });
 
 test('the deadline includes the whole minute 23:59', () => {

@@ -1,4 +1,11 @@
-import { addMonths, countDaysBetween, createDate, getLastDate, getLocalDate } from './calendar';
+import {
+  addMonths,
+  countDaysBetween,
+  createDate,
+  getLastDate,
+  getLocalDate,
+  getMonthOfDate,
+} from './calendar';
 import type { CalendarDate, Congregation, Month } from './records';
 
 // A deadline includes the whole of its last minute, so each rule here compares calendar dates in
@@ -17,6 +24,13 @@ export function getDeadlineDate(month: Month, congregation: Congregation): Calen
 
 export function getCongregationDate(now: Date, congregation: Congregation): CalendarDate {
   return getLocalDate(now, congregation.timezone);
+}
+
+/** The month whose deadline comes next. */
+export function getNextDueMonth(congregation: Congregation, congregationDate: CalendarDate): Month {
+  const month = getMonthOfDate(congregationDate);
+  const previousMonth = addMonths(month, -1);
+  return congregationDate > getDeadlineDate(previousMonth, congregation) ? month : previousMonth;
 }
 
 /** Returns 0 on the deadline day, and a negative count after it. */

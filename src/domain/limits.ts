@@ -17,6 +17,7 @@ export const MAX_TOPICS_PER_CONTACT = 50;
 export const MIN_DATE: CalendarDate = '2000-01-01';
 export const MAX_DATE: CalendarDate = '2100-12-31';
 
+export const MAX_DEADLINE_DAY = 28;
 export const MAX_MINUTES_PER_DAY = 24 * 60;
 export const MAX_HOURS_PER_MONTH = 31 * 24;
 /** Applies to a count of return visits or studies. */

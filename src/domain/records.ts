@@ -16,6 +16,8 @@ export type Language = Schemas['Language'];
 export type Congregation = Schemas['Congregation'];
 export type RolePeriod = Schemas['RolePeriod'];
 export type Member = Schemas['Member'];
+/** A member as their secretary sees them. */
+export type AdminMember = Schemas['AdminMember'];
 export type LogEntry = Schemas['LogEntry'];
 export type Contact = Schemas['Contact'];
 export type Visit = Schemas['Visit'];

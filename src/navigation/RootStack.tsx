@@ -14,6 +14,9 @@ import { ContactFormScreen } from '../6-Return-Visits/ContactFormScreen';
 import { ReturnVisitsScreen } from '../6-Return-Visits/ReturnVisitsScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
+import { CongregationSettingsScreen } from '../8-Secretary/members/CongregationSettingsScreen';
+import { MemberDetailScreen } from '../8-Secretary/members/MemberDetailScreen';
+import { MemberFormScreen } from '../8-Secretary/members/MemberFormScreen';
 import { AboutScreen } from '../9-Settings/AboutScreen';
 import { AccessDeniedScreen } from '../9-Settings/AccessDeniedScreen';
 import { AccountScreen } from '../9-Settings/AccountScreen';
@@ -71,6 +74,13 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Account" component={AccountScreen} />
           <Stack.Screen name="Password" component={PasswordScreen} />
           <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        </Stack.Group>
+      )}
+      {isSignedIn && isSecretary && (
+        <Stack.Group>
+          <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
+          <Stack.Screen name="MemberForm" component={MemberFormScreen} />
+          <Stack.Screen name="CongregationSettings" component={CongregationSettingsScreen} />
         </Stack.Group>
       )}
       {status === 'accessDenied' ? (

@@ -26,6 +26,10 @@ export type RouteParams = {
   TalkForm: { talkId?: string } | undefined;
 
   Secretary: undefined;
+  MemberRecord: { memberId: string };
+  MemberDetail: { memberId: string };
+  MemberForm: { memberId?: string } | undefined;
+  CongregationSettings: undefined;
 
   Settings: undefined;
   Account: undefined;

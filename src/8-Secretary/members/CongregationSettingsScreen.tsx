@@ -1,0 +1,102 @@
+import type { ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/Button';
+import { FormScreen } from '../../components/FormScreen';
+import { ListGroup } from '../../components/ListGroup';
+import { Notice } from '../../components/Notice';
+import { StepperField } from '../../components/form/StepperField';
+import { TextField } from '../../components/form/TextField';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { showSuccessToast } from '../../components/toast';
+import { getCongregationDate, getDeadlineDate, getNextDueMonth } from '../../domain/deadlines';
+import { MAX_DEADLINE_DAY, MAX_LABEL_LENGTH } from '../../domain/limits';
+import type { Congregation } from '../../domain/records';
+import { useFormatters } from '../../i18n/formatters';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNow, useProfile } from '../../state/hooks';
+import { useUpdateCongregationMutation } from '../../state/memberEndpoints';
+import { CongregationCodeCard } from './CongregationCodeCard';
+import { TimeZoneField } from './TimeZoneField';
+
+type CongregationValues = Pick<Congregation, 'name' | 'deadlineDay' | 'timezone'>;
+
+export function CongregationSettingsScreen({
+  navigation,
+}: ScreenProps<'CongregationSettings'>): ReactElement {
+  const { t } = useTranslation(['members', 'common']);
+  const { formatDate, formatMonth } = useFormatters();
+  const { congregation } = useProfile();
+  const { name, deadlineDay, timezone } = congregation;
+  const { control, formState, handleSubmit } = useForm({
+    defaultValues: { name, deadlineDay, timezone },
+  });
+  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const [updateCongregation, { error: saveError }] = useUpdateCongregationMutation();
+
+  const chosenDay = useWatch({ control, name: 'deadlineDay' });
+  const dueMonth = getNextDueMonth(congregation, getCongregationDate(useNow(), congregation));
+  const dueDate = getDeadlineDate(dueMonth, { ...congregation, deadlineDay: chosenDay });
+
+  async function saveCongregation(values: CongregationValues): Promise<void> {
+    const { error } = await updateCongregation(values);
+    if (error) {
+      return;
+    }
+    showSuccessToast(t('form.saved'));
+    disableGuard();
+    // The form can be left while the request is pending.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <FormScreen
+      title={t('congregation.title')}
+      backButton="back"
+      footer={
+        <>
+          {saveError && <Notice tone="danger" message={getErrorMessage(saveError)} />}
+          <Button
+            label={t('common:actions.save')}
+            isBusy={formState.isSubmitting}
+            onPress={handleSubmit(saveCongregation)}
+          />
+        </>
+      }
+    >
+      <CongregationCodeCard />
+      <TextField
+        control={control}
+        name="name"
+        rules={{ validate: text => text.trim() !== '' || t('form.nameRequired') }}
+        label={t('congregation.name')}
+        maxLength={MAX_LABEL_LENGTH}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <ListGroup>
+        <StepperField
+          control={control}
+          name="deadlineDay"
+          label={t('congregation.deadlineDay')}
+          hint={t('congregation.deadlineExample', {
+            month: formatMonth(dueMonth),
+            date: formatDate(dueDate, 'dayMonth'),
+          })}
+          min={1}
+          max={MAX_DEADLINE_DAY}
+        />
+      </ListGroup>
+      <Controller
+        control={control}
+        name="timezone"
+        render={({ field }) => <TimeZoneField value={field.value} onChange={field.onChange} />}
+      />
+      {discardSheet}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormScreen } from '../../components/FormScreen';
+import type { ScreenProps } from '../../navigation/routes';
+import { useListMembersQuery } from '../../state/memberEndpoints';
+import { MemberForm } from './MemberForm';
+import { MembersPlaceholder } from './MembersPlaceholder';
+import { listGroupNames } from './memberFilters';
+
+export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): ReactElement {
+  const { t } = useTranslation('members');
+  const { data: members = [], ...query } = useListMembersQuery(undefined, {
+    refetchOnMountOrArgChange: false,
+  });
+  const memberId = route.params?.memberId;
+  const member = members.find(({ id }) => id === memberId);
+
+  if (memberId && !member) {
+    return (
+      <FormScreen title={t('form.editTitle')}>
+        <MembersPlaceholder {...query} />
+      </FormScreen>
+    );
+  }
+  return <MemberForm member={member} groupNames={listGroupNames(members)} />;
+}

@@ -1,0 +1,69 @@
+import type { Schemas } from '../../api/schemas';
+import type { AdminMember, Month, ReportingRole, Role } from '../../domain/records';
+
+export interface MemberFormValues {
+  displayName: string;
+  email: string;
+  role: Role;
+  reportingRole: ReportingRole;
+  /** 0 for no goal. */
+  goalHours: number;
+  /** The month from which a changed reporting role or goal applies. */
+  fromMonth: Month;
+  firstReportMonth: Month;
+  groupName: string;
+}
+
+export function getInitialValues(
+  member: AdminMember | undefined,
+  currentMonth: Month,
+  nextDueMonth: Month,
+): MemberFormValues {
+  return {
+    displayName: member?.displayName ?? '',
+    email: member?.email ?? '',
+    role: member?.role ?? 'publisher',
+    reportingRole: member?.reportingRole ?? 'publisher',
+    goalHours: member?.monthlyGoalHours ?? 0,
+    fromMonth: currentMonth,
+    firstReportMonth: member?.firstReportMonth ?? nextDueMonth,
+    groupName: member?.groupName ?? '',
+  };
+}
+
+type RoleValues = Pick<MemberFormValues, 'reportingRole' | 'goalHours'>;
+
+export function startsRolePeriod(values: RoleValues, initialValues: RoleValues): boolean {
+  return (
+    values.reportingRole !== initialValues.reportingRole ||
+    values.goalHours !== initialValues.goalHours
+  );
+}
+
+export function buildCreateRequest(values: MemberFormValues): Schemas['MemberCreateRequest'] {
+  return {
+    displayName: values.displayName.trim(),
+    email: values.email.trim() || null,
+    role: values.role,
+    reportingRole: values.reportingRole,
+    monthlyGoalHours: values.goalHours || null,
+    firstReportMonth: values.firstReportMonth,
+    groupName: values.groupName.trim() || null,
+  };
+}
+
+/** Holds only what was edited, so that it does not undo another secretary's changes. */
+export function buildUpdateRequest(
+  values: MemberFormValues,
+  initialValues: MemberFormValues,
+): Schemas['MemberUpdateRequest'] {
+  const fields = buildCreateRequest(values);
+  const initialFields: Record<string, unknown> = buildCreateRequest(initialValues);
+  const changes = Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
+  );
+  const { reportingRole, monthlyGoalHours } = fields;
+  return startsRolePeriod(values, initialValues)
+    ? { ...changes, reportingRole, monthlyGoalHours, fromMonth: values.fromMonth }
+    : changes;
+}
