@@ -12,6 +12,7 @@ import { getHomeReportMonth, summarizeMonth, type SummaryInput } from '../domain
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
+import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useProfile, useToday } from '../state/hooks';
 import { useSummaryInput } from '../state/monthSummaryHooks';
 import { useSyncRefresh } from '../state/useSyncRefresh';
@@ -105,6 +106,7 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
         </TotalsCard>
       )}
       <TimerCard input={input} />
+      <PermissionBanner />
       {isNewMember && (
         <EmptyState
           icon="time-outline"

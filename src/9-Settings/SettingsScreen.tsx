@@ -10,6 +10,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useProfile } from '../state/hooks';
 import { DataRows } from './DataRows';
 import { DisplayRows } from './DisplayRows';
+import { ReminderSection } from './ReminderSection';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -30,6 +31,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             onPress={() => navigation.navigate('Account')}
           />
         </ListGroup>
+        <ReminderSection />
         <SectionHeader title={t('display.title')} />
         <DisplayRows />
         <SectionHeader title={t('data.title')} />

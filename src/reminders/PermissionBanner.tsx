@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../components/Banner';
-import { showErrorToast } from '../components/toast';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { showFailureToast } from '../components/toast';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { enableNotifications } from '../state/remindersSlice';
 
@@ -26,8 +25,7 @@ export function PermissionBanner(): ReactElement | null {
       action={{
         label: t('permission.allow'),
         'aria-label': t('permission.allowLabel'),
-        onPress: () =>
-          dispatch(enableNotifications()).catch(error => showErrorToast(getErrorMessage(error))),
+        onPress: () => dispatch(enableNotifications()).catch(showFailureToast),
       }}
     />
   );

@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+import { renderSignedInApp } from '../../test/renderApp';
+
+function FailingDatePicker(): never {
+  throw new Error('The native component is missing.');
+}
+
+async function openFailingScreen() {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const { user } = await renderSignedInApp({
+    configureServices(services) {
+      services.DatePicker = FailingDatePicker;
+      services.links.initialUrl = 'sheaf://log';
+    },
+  });
+  return user;
+}
+
+test('a screen that throws is replaced by an explanation', async () => {
+  await openFailingScreen();
+
+  expect(await screen.findByRole('heading', { name: 'Something went wrong' })).toBeOnTheScreen();
+});
+
+test('reopening leads to Home and not to the link that failed', async () => {
+  const user = await openFailingScreen();
+
+  await user.press(await screen.findByRole('button', { name: 'Reopen Sheaf' }));
+
+  expect(await screen.findByRole('heading', { name: 'April' })).toBeOnTheScreen();
+});
