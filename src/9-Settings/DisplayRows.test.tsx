@@ -10,7 +10,9 @@ test('choosing Light changes the theme', async () => {
   await pressButton('Appearance: Dark');
   await pressControl('radio', 'Light');
 
-  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({ color: themes.light.colors.text });
+  expect(screen.getByRole('heading', { name: 'Settings' })).toHaveStyle({
+    color: themes.light.colors.text,
+  });
 });
 
 test("choosing a language changes the language of the member's mail", async () => {

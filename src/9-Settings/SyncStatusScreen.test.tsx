@@ -72,11 +72,17 @@ test('dismissing a conflict keeps the later edit', async () => {
   const phone = await signInPhone(server);
   const entry = buildLogEntry({ minutes: 60 });
   await phone.saveRecord('logEntries', entry);
-  server.records.saveRecord('logEntries', { ...entry, minutes: 90, updatedAt: '2026-04-03T16:00:00.000Z' });
+  server.records.saveRecord('logEntries', {
+    ...entry,
+    minutes: 90,
+    updatedAt: '2026-04-03T16:00:00.000Z',
+  });
   await phone.runSync();
   await openSyncStatus(phone);
 
   await pressButton('Dismiss');
 
-  expect(await phone.listRecords('logEntries')).toMatchObject([{ minutes: 90, syncState: 'synced' }]);
+  expect(await phone.listRecords('logEntries')).toMatchObject([
+    { minutes: 90, syncState: 'synced' },
+  ]);
 });

@@ -1,19 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Animated,
-  KeyboardAvoidingView,
-  Modal,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, RADIUS, SPACING, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { ToastHost } from './ToastHost';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
@@ -101,10 +94,10 @@ function SheetModal({
           style={[styles.sheet, { paddingBottom: insets.bottom, transform: [{ translateY }] }]}
         >
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <KeyboardScrollView alwaysBounceVertical={false}>
               {header}
               <View style={styles.content}>{children}</View>
-            </ScrollView>
+            </KeyboardScrollView>
           ) : (
             <>
               {header}

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { useScrollProps, type ScrollOptions } from './useScrollProps';
 
 interface ScreenScrollProps extends ScrollOptions {
@@ -12,13 +13,13 @@ export function ScreenScroll({ children, ...scrollOptions }: ScreenScrollProps):
   const { contentContainerStyle, ...scrollProps } = useScrollProps(scrollOptions);
   return (
     // Focusable, so that a hardware keyboard can scroll content that has no controls.
-    <ScrollView
+    <KeyboardScrollView
       tabIndex={0}
       contentContainerStyle={[contentContainerStyle, styles.content]}
       {...scrollProps}
     >
       {children}
-    </ScrollView>
+    </KeyboardScrollView>
   );
 }
 

@@ -1,9 +1,10 @@
-import { useState, type ReactElement, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, useWindowDimensions, View } from 'react-native';
 import { MAX_COUNT } from '../domain/limits';
 import { createThemedStyles, textStyles, TOUCH_TARGET, useTheme } from '../theme';
 import { IconButton } from './IconButton';
+import { FocusedInputContext } from './KeyboardScrollView';
 
 // Three digits fit at a font scale of 1.
 const INPUT_WIDTH = 56;
@@ -35,6 +36,7 @@ export function Stepper({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const focusedInput = useContext(FocusedInputContext);
   // Text that is empty or below `min` stays visible, because more digits may follow.
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
   const currentValue = value ?? min;
@@ -70,7 +72,13 @@ export function Stepper({
         placeholder="–"
         placeholderTextColor={colors.textMuted}
         onChangeText={changeText}
-        onBlur={() => setIncompleteText(null)}
+        onFocus={event => {
+          focusedInput.current = event.currentTarget;
+        }}
+        onBlur={() => {
+          focusedInput.current = null;
+          setIncompleteText(null);
+        }}
         readOnly={isDisabled}
         inputMode="numeric"
         enterKeyHint="done"

@@ -1,8 +1,9 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useContext, useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { CONTROL_HEIGHT, createThemedStyles, FONTS, RADIUS, SPACING, useTheme } from '../theme';
 import { MAX_FONT_SCALE } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { FocusedInputContext } from './KeyboardScrollView';
 
 export interface TextBoxProps extends TextInputProps {
   icon?: IconName;
@@ -25,6 +26,7 @@ export function TextBox({
   const boxStyles = useBoxStyles();
   const styles = useStyles();
   const { colors, isDark } = useTheme();
+  const focusedInput = useContext(FocusedInputContext);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View
@@ -42,10 +44,12 @@ export function TextBox({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={event => {
+          focusedInput.current = event.currentTarget;
           setIsFocused(true);
           onFocus?.(event);
         }}
         onBlur={event => {
+          focusedInput.current = null;
           setIsFocused(false);
           onBlur?.(event);
         }}

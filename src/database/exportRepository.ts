@@ -2,7 +2,7 @@ import { RECORD_TYPES } from '../domain/syncedRecords';
 import type { Transaction } from './Database';
 import { findProfile } from './profileRepository';
 import { selectRecords } from './recordRepository';
-import { photos } from './schema';
+import { photos, timer } from './schema';
 
 /** Reads every table, decrypted, under its name in the schema. */
 export async function readAllTables(transaction: Transaction): Promise<Record<string, unknown>> {
@@ -10,6 +10,7 @@ export async function readAllTables(transaction: Transaction): Promise<Record<st
   for (const type of RECORD_TYPES) {
     tables[type] = await selectRecords(transaction, type);
   }
+  tables.timer = await transaction.db.select().from(timer);
   tables.photos = await transaction.db.select().from(photos);
   return tables;
 }

@@ -1,6 +1,13 @@
 import type { Page } from '@playwright/test';
 import { createCongregation, listMail, signInToApi, type Account } from './support/devApi';
-import { expect, expectSynced, getVisibleText, pressButton, signIn, test } from './support/fixtures';
+import {
+  expect,
+  expectSynced,
+  getVisibleText,
+  pressButton,
+  signIn,
+  test,
+} from './support/fixtures';
 
 const RUTH = { displayName: 'Ruth Okafor', role: 'regular' } as const;
 
@@ -14,7 +21,9 @@ async function requestSignInMail(phone: Page, account: Account): Promise<string>
   return String(mail?.text);
 }
 
-test('acceptance 11: an account that is not a member sees the access message and no data', async ({ openPhone }) => {
+test('acceptance 11: an account that is not a member sees the access message and no data', async ({
+  openPhone,
+}) => {
   const [, outsider] = await createCongregation([RUTH, { displayName: 'Sam Reyes', role: null }]);
   const phone = await openPhone();
 
@@ -25,7 +34,9 @@ test('acceptance 11: an account that is not a member sees the access message and
   await expect(phone.getByText('Riverside')).toHaveCount(0);
 });
 
-test('acceptance 12: Delete my data files an open request and signs the member out', async ({ openPhone }) => {
+test('acceptance 12: Delete my data files an open request and signs the member out', async ({
+  openPhone,
+}) => {
   const [account] = await createCongregation([RUTH]);
   const phone = await openPhone(account);
   await pressButton(phone, 'Settings');
@@ -59,7 +70,9 @@ test('a typed code lets a member replace a forgotten password', async ({ openPho
   const phone = await openPhone();
   const mailText = await requestSignInMail(phone, account);
   const code = String(mailText.match(/(?:[A-Z2-7]{4}-){3}[A-Z2-7]{4}/));
-  await phone.getByRole('textbox', { name: 'Sign-in code' }).fill(code.toLowerCase().replaceAll('-', ' '));
+  await phone
+    .getByRole('textbox', { name: 'Sign-in code' })
+    .fill(code.toLowerCase().replaceAll('-', ' '));
   await pressButton(phone, 'Sign in with code');
 
   await pressButton(phone, 'Settings');
