@@ -18,6 +18,12 @@ export function getOpeningDate(month: Month): CalendarDate {
   return getLastDate(month);
 }
 
+/** The latest month whose report can be submitted on `congregationDate`. */
+export function getLatestOpenMonth(congregationDate: CalendarDate): Month {
+  const month = getMonthOfDate(congregationDate);
+  return congregationDate >= getOpeningDate(month) ? month : addMonths(month, -1);
+}
+
 export function getDeadlineDate(month: Month, congregation: Congregation): CalendarDate {
   return createDate(addMonths(month, 1), congregation.deadlineDay);
 }

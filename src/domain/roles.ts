@@ -1,5 +1,7 @@
 import type { Member, Month, MonthSetting, Report, ReportingRole } from './records';
 
+export const REPORTING_ROLES = ['publisher', 'assistant', 'regular'] as const;
+
 export const DEFAULT_GOAL_HOURS: Record<ReportingRole, number | null> = {
   publisher: null,
   assistant: 30,

@@ -14,9 +14,14 @@ import { ContactFormScreen } from '../6-Return-Visits/ContactFormScreen';
 import { ReturnVisitsScreen } from '../6-Return-Visits/ReturnVisitsScreen';
 import { MeetingsScreen } from '../7-Meetings/MeetingsScreen';
 import { TalkFormScreen } from '../7-Meetings/TalkFormScreen';
+import { SecretaryScreen } from '../8-Secretary/SecretaryScreen';
+import { MemberImportScreen } from '../8-Secretary/import/MemberImportScreen';
 import { CongregationSettingsScreen } from '../8-Secretary/members/CongregationSettingsScreen';
 import { MemberDetailScreen } from '../8-Secretary/members/MemberDetailScreen';
 import { MemberFormScreen } from '../8-Secretary/members/MemberFormScreen';
+import { PaperReportScreen } from '../8-Secretary/paper/PaperReportScreen';
+import { MemberRecordScreen } from '../8-Secretary/records/MemberRecordScreen';
+import { TotalsScreen } from '../8-Secretary/totals/TotalsScreen';
 import { AboutScreen } from '../9-Settings/AboutScreen';
 import { AccessDeniedScreen } from '../9-Settings/AccessDeniedScreen';
 import { AccountScreen } from '../9-Settings/AccountScreen';
@@ -27,7 +32,6 @@ import { SyncStatusScreen } from '../9-Settings/SyncStatusScreen';
 import { useAppSelector } from '../state/hooks';
 import { selectSessionStatus } from '../state/sessionSlice';
 import { BottomBar } from './BottomBar';
-import { LaunchScreen } from './LaunchScreen';
 import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -58,7 +62,7 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="History" component={HistoryScreen} />
           <Stack.Screen name="ReturnVisits" component={ReturnVisitsScreen} />
           <Stack.Screen name="Meetings" component={MeetingsScreen} />
-          {isSecretary && <Stack.Screen name="Secretary" component={LaunchScreen} />}
+          {isSecretary && <Stack.Screen name="Secretary" component={SecretaryScreen} />}
         </Stack.Group>
       )}
       {isSignedIn && <Stack.Screen name="MonthDetail" component={MonthDetailScreen} />}
@@ -78,6 +82,10 @@ export function RootStack(): ReactElement {
       )}
       {isSignedIn && isSecretary && (
         <Stack.Group>
+          <Stack.Screen name="Totals" component={TotalsScreen} />
+          <Stack.Screen name="PaperReport" component={PaperReportScreen} />
+          <Stack.Screen name="MemberImport" component={MemberImportScreen} />
+          <Stack.Screen name="MemberRecord" component={MemberRecordScreen} />
           <Stack.Screen name="MemberDetail" component={MemberDetailScreen} />
           <Stack.Screen name="MemberForm" component={MemberFormScreen} />
           <Stack.Screen name="CongregationSettings" component={CongregationSettingsScreen} />

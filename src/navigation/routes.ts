@@ -1,5 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Schemas } from '../api/schemas';
 import type { CalendarDate, Month } from '../domain/records';
+import type { ReportFilter } from '../state/adminReportEndpoints';
 
 /** Every screen and its parameters. */
 export type RouteParams = {
@@ -26,6 +28,14 @@ export type RouteParams = {
   TalkForm: { talkId?: string } | undefined;
 
   Secretary: undefined;
+  Totals: ReportFilter;
+  PaperReport: {
+    filter: ReportFilter;
+    member: Pick<Schemas['MissingMember'], 'id' | 'displayName' | 'reportingRole'>;
+    report?: Schemas['ReceivedReport'];
+    nextMemberIds?: string[];
+  };
+  MemberImport: undefined;
   MemberRecord: { memberId: string };
   MemberDetail: { memberId: string };
   MemberForm: { memberId?: string } | undefined;

@@ -1,4 +1,6 @@
+import { createSelector } from '@reduxjs/toolkit';
 import { useDispatch, useSelector } from 'react-redux';
+import { getCongregationDate } from '../domain/deadlines';
 import type { CalendarDate, Profile } from '../domain/records';
 import { selectNow, selectToday } from './clockSlice';
 import { selectProfile } from './sessionSlice';
@@ -20,4 +22,13 @@ export function useNow(): Date {
 /** Today in the phone's time zone. */
 export function useToday(): CalendarDate {
   return useAppSelector(selectToday);
+}
+
+const selectCongregationDate = createSelector([selectNow, selectProfile], (now, profile) =>
+  getCongregationDate(now, profile.congregation),
+);
+
+/** Today in the congregation's time zone. */
+export function useCongregationDate(): CalendarDate {
+  return useAppSelector(selectCongregationDate);
 }

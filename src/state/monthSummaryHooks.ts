@@ -1,12 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
 import { useMemo } from 'react';
-import { getCongregationDate } from '../domain/deadlines';
 import { summarizeMonth, type MonthSummary, type SummaryInput } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
-import { selectNow } from './clockSlice';
-import { useAppSelector, useProfile, useToday } from './hooks';
+import { useCongregationDate, useProfile, useToday } from './hooks';
 import { useGetMonthRecordsQuery } from './monthEndpoints';
-import { selectProfile } from './sessionSlice';
 
 interface QueryResult<Data> {
   /** Undefined until the first read succeeds. */
@@ -14,10 +10,6 @@ interface QueryResult<Data> {
   error: unknown;
   refetch(): unknown;
 }
-
-const selectCongregationDate = createSelector([selectNow, selectProfile], (now, profile) =>
-  getCongregationDate(now, profile.congregation),
-);
 
 /**
  * The argument of `summarizeMonths` and `summarizeServiceYear`. It keeps its identity until a
@@ -30,7 +22,7 @@ export function useSummaryInput(): QueryResult<SummaryInput> {
   });
   const profile = useProfile();
   const today = useToday();
-  const congregationDate = useAppSelector(selectCongregationDate);
+  const congregationDate = useCongregationDate();
   const data = useMemo(
     () => records && { ...records, ...profile, today, congregationDate },
     [records, profile, today, congregationDate],

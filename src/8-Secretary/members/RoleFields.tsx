@@ -7,10 +7,9 @@ import { ChoiceField } from '../../components/form/ChoiceField';
 import { MonthField } from '../../components/form/MonthField';
 import { StepperField } from '../../components/form/StepperField';
 import { MAX_HOURS_PER_MONTH } from '../../domain/limits';
-import { DEFAULT_GOAL_HOURS } from '../../domain/roles';
+import { DEFAULT_GOAL_HOURS, REPORTING_ROLES } from '../../domain/roles';
 import { startsRolePeriod, type MemberFormValues } from './memberFormValues';
 
-const REPORTING_ROLES = ['publisher', 'assistant', 'regular'] as const;
 const ROLES = [...REPORTING_ROLES, 'secretary'] as const;
 
 interface RoleFieldsProps {

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../components/AppText';
+import { PeriodSwitcher } from '../../components/PeriodSwitcher';
+import { getMonthOfDate, getYear } from '../../domain/calendar';
+import { MIN_DATE } from '../../domain/limits';
+import { getServiceYear } from '../../domain/serviceYear';
+import { useFormatters } from '../../i18n/formatters';
+import { useCongregationDate } from '../../state/hooks';
+
+interface ServiceYearSwitcherProps {
+  value: number;
+  onChange(serviceYear: number): void;
+}
+
+export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProps): ReactElement {
+  const { t } = useTranslation(['secretary', 'common']);
+  const { formatServiceYear } = useFormatters();
+  const currentServiceYear = getServiceYear(getMonthOfDate(useCongregationDate()));
+  return (
+    <PeriodSwitcher
+      previous={{
+        label: t('common:monthPicker.previousYear'),
+        isDisabled: value <= getYear(MIN_DATE),
+        onPress: () => onChange(value - 1),
+      }}
+      next={{
+        label: t('common:monthPicker.nextYear'),
+        isDisabled: value >= currentServiceYear,
+        onPress: () => onChange(value + 1),
+      }}
+    >
+      <AppText variant="title" isCentered>
+        {t('record.serviceYear', { serviceYear: formatServiceYear(value) })}
+      </AppText>
+    </PeriodSwitcher>
+  );
+}

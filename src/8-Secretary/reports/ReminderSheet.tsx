@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Schemas } from '../../api/schemas';
+import { AppText } from '../../components/AppText';
+import { BottomSheet } from '../../components/BottomSheet';
+import { Button } from '../../components/Button';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { useFormatters } from '../../i18n/formatters';
+import { SPACING } from '../../theme';
+
+const UNREACHABLE_REASONS: Schemas['UnreachableReason'][] = ['mail_failed', 'no_email'];
+
+interface ReminderSheetProps {
+  result: Schemas['ReminderResponse'];
+  onClose(): void;
+}
+
+export function ReminderSheet({ result, onClose }: ReminderSheetProps): ReactElement {
+  const { t } = useTranslation(['secretary', 'common']);
+  const count = result.remindedMembers.length;
+  return (
+    <BottomSheet
+      isVisible
+      icon="notifications-outline"
+      title={count > 0 ? t('remind.title', { count }) : t('remind.titleNone')}
+      hasCloseButton={false}
+      onClose={onClose}
+      footer={<Button label={t('common:actions.done')} onPress={onClose} />}
+    >
+      <AppText color="textMuted">{t('remind.message')}</AppText>
+      <View style={styles.outcomes}>
+        {UNREACHABLE_REASONS.map(reason => (
+          <OutcomeRow
+            key={reason}
+            icon="alert-circle-outline"
+            iconColor="warning"
+            title={t(`remind.unreachable.${reason}`)}
+            members={result.unreachableMembers.filter(member => member.reason === reason)}
+          />
+        ))}
+        <OutcomeRow
+          icon="checkmark-circle-outline"
+          iconColor="success"
+          title={t('remind.reminded')}
+          members={result.remindedMembers}
+        />
+        <OutcomeRow
+          icon="time-outline"
+          title={t('remind.alreadyReminded')}
+          members={result.alreadyRemindedMembers}
+        />
+      </View>
+    </BottomSheet>
+  );
+}
+
+function OutcomeRow({
+  members,
+  ...rowProps
+}: ListRowProps & { members: Schemas['RemindedMember'][] }): ReactElement | null {
+  const { formatList } = useFormatters();
+  const names = members.map(member => member.displayName);
+  return names.length > 0 ? <ListRow {...rowProps} subtitle={formatList(names)} /> : null;
+}
+
+const styles = StyleSheet.create({
+  // Cancels the rows' own padding, since the sheet already has one.
+  outcomes: { marginHorizontal: -SPACING.lg },
+});

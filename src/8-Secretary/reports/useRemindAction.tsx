@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Schemas } from '../../api/schemas';
+import type { Action } from '../../components/Button';
+import { showErrorToast } from '../../components/toast';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useRemindMembersMutation, type ReportFilter } from '../../state/adminReportEndpoints';
+import { ReminderSheet } from './ReminderSheet';
+
+interface RemindAction {
+  /** Undefined if no missing member has an e-mail address. */
+  remindAction?: Action;
+  reminderSheet?: ReactElement;
+}
+
+export function useRemindAction(
+  filter: ReportFilter,
+  missingMembers: Schemas['MissingMember'][],
+): RemindAction {
+  const { t } = useTranslation('secretary');
+  const [remindMembers, { data, isLoading, reset }] = useRemindMembersMutation();
+  const memberCount = missingMembers.filter(member => member.accessStatus !== 'paper').length;
+
+  async function sendReminders(): Promise<void> {
+    const { error } = await remindMembers(filter);
+    if (error) {
+      showErrorToast(getErrorMessage(error));
+    }
+  }
+
+  const action = {
+    label: t('remind.action', { memberCount }),
+    onPress: sendReminders,
+    isBusy: isLoading,
+  };
+  return {
+    remindAction: memberCount > 0 ? action : undefined,
+    reminderSheet: data && <ReminderSheet result={data} onClose={reset} />,
+  };
+}

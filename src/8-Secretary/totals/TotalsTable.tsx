@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Schemas } from '../../api/schemas';
+import { AppText } from '../../components/AppText';
+import { REPORTING_ROLES } from '../../domain/roles';
+import { useFormatters } from '../../i18n/formatters';
+import { createThemedStyles, SPACING } from '../../theme';
+import { joinDetails } from '../describeReport';
+import { isFigureTotalled, sumFigure, type RoleFigure } from './figures';
+import { describeFigure } from './formatTotalsText';
+
+const LABEL_WIDTH = 80;
+const FIGURE_WIDTH = 52;
+// The screen's margins and the card's padding.
+const HORIZONTAL_INSET = 4 * SPACING.lg;
+
+interface TotalsTableProps {
+  totals: Schemas['Totals'];
+  figures: RoleFigure[];
+  hasTotalRow?: boolean;
+}
+
+interface TotalsRowProps {
+  label: string;
+  /** A null value is a figure that is not totalled. */
+  cells: { figure: RoleFigure; value: number | null }[];
+  isStacked: boolean;
+  isTotal?: boolean;
+}
+
+/** A row for each reporting role. Where the columns don't fit, each row lists its figures instead. */
+export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps): ReactElement {
+  const { t } = useTranslation('secretary');
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked =
+    (LABEL_WIDTH + figures.length * FIGURE_WIDTH) * fontScale > width - HORIZONTAL_INSET;
+  return (
+    <View style={styles.table}>
+      {!isStacked && (
+        <View aria-hidden style={styles.row}>
+          {figures.map((figure, index) => (
+            <AppText
+              key={figure}
+              variant="label"
+              color="textMuted"
+              style={[styles.figure, index === 0 && styles.firstHeader]}
+            >
+              {t(`figures.${figure}`)}
+            </AppText>
+          ))}
+        </View>
+      )}
+      {REPORTING_ROLES.map(role => (
+        <TotalsRow
+          key={role}
+          label={t(`roles.${role}`)}
+          cells={figures.map(figure => ({
+            figure,
+            value: isFigureTotalled(figure, role) ? totals[role][figure] : null,
+          }))}
+          isStacked={isStacked}
+        />
+      ))}
+      {hasTotalRow && (
+        <TotalsRow
+          label={t('totals.total')}
+          cells={figures.map(figure => ({ figure, value: sumFigure(totals, figure) }))}
+          isStacked={isStacked}
+          isTotal
+        />
+      )}
+    </View>
+  );
+}
+
+function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactElement {
+  const styles = useStyles();
+  const { formatNumber } = useFormatters();
+  const details = cells.map(({ figure, value }) => value !== null && describeFigure(figure, value));
+  const variant = isTotal ? 'secondaryStrong' : 'secondary';
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={joinDetails([label, ...details])}
+      style={[!isStacked && styles.row, isTotal && styles.total]}
+    >
+      {isStacked ? (
+        <>
+          <AppText variant="bodyStrong">{label}</AppText>
+          <AppText variant="secondary" color="textMuted">
+            {joinDetails(details)}
+          </AppText>
+        </>
+      ) : (
+        <>
+          <AppText variant={variant} style={styles.label}>
+            {label}
+          </AppText>
+          {cells.map(({ figure, value }) => (
+            <AppText key={figure} variant={variant} style={styles.figure}>
+              {value === null ? '–' : formatNumber(value)}
+            </AppText>
+          ))}
+        </>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  table: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end' },
+  total: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  label: { flex: LABEL_WIDTH },
+  figure: { flex: FIGURE_WIDTH, textAlign: 'right' },
+  // The label column has no header, so the first and longest header also spans it.
+  firstHeader: { flex: LABEL_WIDTH + FIGURE_WIDTH },
+}));
