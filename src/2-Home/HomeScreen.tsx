@@ -107,6 +107,7 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
       )}
       <TimerCard input={input} />
       <PermissionBanner />
+      <UpNext />
       {isNewMember && (
         <EmptyState
           icon="time-outline"
@@ -116,7 +117,6 @@ function HomeCards({ input }: { input: SummaryInput }): ReactElement {
           actionVariant={logVariant}
         />
       )}
-      <UpNext />
       {summary.reportingRole === 'regular' && <ServiceYearCard input={input} />}
       <AssistantMonthRow summary={summary} />
     </>

@@ -5,7 +5,7 @@ import { ContactRow } from '../components/ContactRow';
 import { ListGroup } from '../components/ListGroup';
 import { SectionHeader } from '../components/SectionHeader';
 import { showSection } from '../navigation/sections';
-import { useListScheduledContactsQuery } from '../state/contactEndpoints';
+import { useListContactsQuery } from '../state/contactEndpoints';
 import { useToday } from '../state/hooks';
 
 const CONTACT_COUNT = 3;
@@ -15,7 +15,9 @@ export function UpNext(): ReactElement | null {
   const { t } = useTranslation('visits');
   const navigation = useNavigation();
   const today = useToday();
-  const { data: contacts = [] } = useListScheduledContactsQuery(CONTACT_COUNT);
+  // Home stays mounted, so sharing this query lets Return Visits open without reading anything.
+  const { data = [] } = useListContactsQuery();
+  const contacts = data.filter(contact => contact.nextVisitAt !== null).slice(0, CONTACT_COUNT);
 
   if (contacts.length === 0) {
     return null;

@@ -3,13 +3,7 @@ import { buildContact, buildVisit } from '../../test/builders';
 import { listPhotos, PHOTO_BASE64, saveContactWithPhoto } from '../../test/photos';
 import { startServer, type ServerOptions } from '../../test/startServer';
 import type { Contact } from '../domain/records';
-import {
-  deleteContact,
-  editContact,
-  listContacts,
-  listScheduledContacts,
-  listTopics,
-} from './contactRepository';
+import { deleteContact, editContact, listContacts, listTopics } from './contactRepository';
 import { listUnsyncedChanges } from './syncRepository';
 
 const contact = buildContact({ topics: ['Prayer'], nextVisitAt: '2026-04-10' });
@@ -37,14 +31,10 @@ describe('privacy', () => {
 
   test('list queries load no photo bytes', async () => {
     const phone = await createPhone({});
-    await phone.saveRecord('contacts', {
-      ...(await saveContactWithPhoto(phone)),
-      nextVisitAt: '2026-04-10',
-    });
+    await saveContactWithPhoto(phone);
     const executeStatement = jest.spyOn(phone.services.databaseDriver, 'executeStatement');
 
     await phone.database.runQuery(listContacts);
-    await phone.database.runQuery(transaction => listScheduledContacts(transaction, 3));
     await phone.database.runQuery(listUnsyncedChanges);
 
     const results = await Promise.all(executeStatement.mock.results.map(({ value }) => value));
@@ -71,17 +61,13 @@ describe('lists', () => {
     ]);
   });
 
-  test('scheduled contacts are the earliest ones with a next visit', async () => {
-    const dates = [null, '2026-04-20', '2026-04-01', '2026-04-05'];
-    const phone = await createPhone({
-      contacts: dates.map(nextVisitAt => buildContact({ nextVisitAt })),
-    });
+  test('contacts without a next visit list inactive ones last', async () => {
+    const moved = buildContact({ label: 'Ann', status: 'moved' });
+    const phone = await createPhone({ contacts: [moved, buildContact({ label: 'Zoe' })] });
 
-    const contacts = await phone.database.runQuery(transaction =>
-      listScheduledContacts(transaction, 2),
-    );
+    const contacts = await phone.database.runQuery(listContacts);
 
-    expect(contacts.map(({ nextVisitAt }) => nextVisitAt)).toEqual(['2026-04-01', '2026-04-05']);
+    expect(contacts.map(({ label }) => label)).toEqual(['Zoe', 'Ann']);
   });
 
   test('topics are listed once, the most used first', async () => {

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, max, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, max, sql, type SQL } from 'drizzle-orm';
 import {
   BLANK_CONTACT_FIELDS,
   INACTIVE_STATUSES,
@@ -28,16 +28,25 @@ export interface ContactEdit extends Edit<ContactFields> {
   photoBase64: string | null;
 }
 
-export function listContacts(transaction: Transaction): Promise<ContactSummary[]> {
-  return selectSummaries(transaction);
-}
-
-/** Lists the first `limit` contacts that have a next visit. */
-export function listScheduledContacts(
-  transaction: Transaction,
-  limit: number,
-): Promise<ContactSummary[]> {
-  return selectSummaries(transaction, isNotNull(contacts.nextVisitAt), limit);
+/** Orders by next visit. Among equals, inactive contacts come last and the recently seen first. */
+export async function listContacts({ db, cipher }: Transaction): Promise<ContactSummary[]> {
+  const lastVisitQuery = db
+    .select({ date: max(visits.date) })
+    .from(visits)
+    .where(isVisitOf(contacts.id));
+  const lastVisitDate = sql<string | null>`${lastVisitQuery}`.as('last_visit_date');
+  const { id, label, address, topics, nextVisitAt, status } = contacts;
+  const rows = await db
+    .select({ id, label, address, topics, nextVisitAt, status, lastVisitDate })
+    .from(contacts)
+    .where(eq(contacts.deleted, false))
+    .orderBy(
+      nextVisitAt,
+      inArray(status, INACTIVE_STATUSES),
+      desc(sql`coalesce(${lastVisitDate}, ${contacts.updatedAt})`),
+      label,
+    );
+  return rows.map(row => ({ ...row, address: cipher.decryptText(row.address) }));
 }
 
 /** Lists the topics of all contacts, the most used first. */
@@ -149,30 +158,4 @@ async function savePickedPhoto(
   if (photoId !== null && photoBase64 !== null) {
     await savePhoto(transaction, { id: photoId, base64: photoBase64, syncState: 'pending' });
   }
-}
-
-/** Orders by next visit. Among equals, inactive contacts come last and the recently seen first. */
-async function selectSummaries(
-  { db, cipher }: Transaction,
-  condition?: SQL,
-  limit?: number,
-): Promise<ContactSummary[]> {
-  const lastVisitQuery = db
-    .select({ date: max(visits.date) })
-    .from(visits)
-    .where(isVisitOf(contacts.id));
-  const lastVisitDate = sql<string | null>`${lastVisitQuery}`.as('last_visit_date');
-  const { id, label, address, topics, nextVisitAt, status } = contacts;
-  const query = db
-    .select({ id, label, address, topics, nextVisitAt, status, lastVisitDate })
-    .from(contacts)
-    .where(and(eq(contacts.deleted, false), condition))
-    .orderBy(
-      nextVisitAt,
-      inArray(status, INACTIVE_STATUSES),
-      desc(sql`coalesce(${lastVisitDate}, ${contacts.updatedAt})`),
-      label,
-    );
-  const rows = await (limit === undefined ? query : query.limit(limit));
-  return rows.map(row => ({ ...row, address: cipher.decryptText(row.address) }));
 }

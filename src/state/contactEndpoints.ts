@@ -3,7 +3,6 @@ import {
   deleteContact,
   editContact,
   listContacts,
-  listScheduledContacts,
   listTopics,
   updateContact,
   type ContactEdit,
@@ -16,10 +15,6 @@ const contactEndpoints = localApi.injectEndpoints({
   endpoints: build => ({
     listContacts: build.query<ContactSummary[], void>({
       queryFn: readDatabase(listContacts),
-      providesTags: ['contacts', 'visits'],
-    }),
-    listScheduledContacts: build.query<ContactSummary[], number>({
-      queryFn: readDatabase(listScheduledContacts),
       providesTags: ['contacts', 'visits'],
     }),
     listTopics: build.query<string[], void>({
@@ -56,7 +51,6 @@ const contactEndpoints = localApi.injectEndpoints({
 
 export const {
   useListContactsQuery,
-  useListScheduledContactsQuery,
   useListTopicsQuery,
   useFindPhotoQuery,
   useCreateContactMutation,
