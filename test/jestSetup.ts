@@ -15,3 +15,6 @@ configure({ asyncUtilTimeout: 15_000 });
 jest.mocked(AccessibilityInfo.isReduceMotionEnabled).mockResolvedValue(true);
 
 afterEach(runCleanupTasks);
+
+// The store batches notifications into an animation frame, which must run before the teardown.
+afterAll(() => new Promise(resolve => requestAnimationFrame(resolve)));

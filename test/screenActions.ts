@@ -22,7 +22,3 @@ export async function submitSignInForm(password: string) {
   await typeInto('Password', password);
   await pressButton('Sign in');
 }
-
-export function findHomeTab() {
-  return screen.findByRole('tab', { name: 'Home' });
-}

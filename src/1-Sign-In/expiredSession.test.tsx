@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { signInPhone } from '../../test/TestPhone';
 import { buildLogEntry, buildMember } from '../../test/builders';
 import { launchApp } from '../../test/renderApp';
-import { findHomeTab, pressButton, submitSignInForm } from '../../test/screenActions';
+import { pressButton, submitSignInForm } from '../../test/screenActions';
 import { startServer } from '../../test/startServer';
 
 /** Launches a phone that holds one pending entry and whose token the server refuses. */
@@ -76,7 +76,7 @@ test("accepting the warning never pushes the first member's changes", async () =
   const { server } = await signInAsOtherMember();
 
   await pressButton('Erase and sign in');
-  await findHomeTab();
+  await screen.findByText('Synced');
 
   await waitFor(() => expect(server.requestLog.at(-1)).toBe('GET /sync/pull'));
   expect(server.records.listRecords('logEntries')).toEqual([]);

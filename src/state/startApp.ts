@@ -6,6 +6,7 @@ import { startWidgetUpdates } from '../widget/startWidgetUpdates';
 import { clockTicked, readClock } from './clockSlice';
 import { startConnectionTriggers } from './connectionTriggers';
 import { addAppListener } from './listeners';
+import { clearQueryCaches } from './queryCaches';
 import { restoreSession } from './sessionThunks';
 import type { AppThunk } from './store';
 
@@ -29,6 +30,10 @@ export function startApp(): AppThunk<Unsubscribe> {
       dispatch(startWidgetUpdates()),
     ];
     dispatch(restoreSession());
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return () => {
+      subscriptions.forEach(unsubscribe => unsubscribe());
+      // Each cached query holds an expiry timer, which would outlive the app.
+      clearQueryCaches(dispatch);
+    };
   };
 }

@@ -14,6 +14,7 @@ import { SyncScheduler } from '../sync/SyncScheduler';
 import type { AppContext } from './AppContext';
 import { clockSlice, readClock } from './clockSlice';
 import { localApi } from './localApi';
+import { clearQueryCaches } from './queryCaches';
 import { remindersSlice } from './remindersSlice';
 import { serverApi } from './serverApi';
 import { sessionClosed, sessionSlice } from './sessionSlice';
@@ -58,10 +59,7 @@ export function createAppStore(services: Services): AppStore {
   listeners.startListening({
     actionCreator: sessionClosed,
     // Cached results would otherwise show one member's data to the next.
-    effect(_action, { dispatch }) {
-      dispatch(localApi.util.resetApiState());
-      dispatch(serverApi.util.resetApiState());
-    },
+    effect: (_action, { dispatch }) => clearQueryCaches(dispatch),
   });
 
   const store = configureStore({
