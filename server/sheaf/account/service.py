@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sheaf import models
 from sheaf.account.schemas import PasswordRequest
 from sheaf.auth.passwords import hash_password
-from sheaf.auth.rate_limits import verify_password_attempt
+from sheaf.auth.rate_limits import PASSWORD_LIMIT, verify_password_attempt
 from sheaf.auth.sessions import revoke_sessions
 from sheaf.context import AppContext
 from sheaf.domain.enums import SignInMethod
@@ -40,6 +40,8 @@ async def set_password(
 ) -> None:
     """Set the account's password, and revoke its other sessions in every congregation."""
     account = await database.get_one(models.Account, session.member.account_id)
+    await PASSWORD_LIMIT.lock_key(database, context, account.email)
+    await database.refresh(account)
     if account.password_hash is not None and not can_reset_password(session, context.clock.now()):
         await verify_current_password(database, context, account, request.current_password)
 

@@ -23,12 +23,14 @@ class RateLimit:
     max_attempts: int
     window: timedelta
 
-    async def check_attempts(self, database: AsyncSession, context: AppContext, key: str) -> None:
-        """Raise RateLimitedError if `key` has no attempt left. Locks `key` until commit."""
-        key_hash = self._hash_key(context, key)
-        lock_id = int.from_bytes(key_hash[:8], signed=True)
+    async def lock_key(self, database: AsyncSession, context: AppContext, key: str) -> None:
+        """Make every other attempt with `key` wait until this transaction ends."""
+        lock_id = int.from_bytes(self._hash_key(context, key)[:8], signed=True)
         await database.execute(select(func.pg_advisory_xact_lock(literal(lock_id, BigInteger))))
 
+    async def check_attempts(self, database: AsyncSession, context: AppContext, key: str) -> None:
+        """Raise RateLimitedError if `key`, which must be locked, has no attempt left."""
+        key_hash = self._hash_key(context, key)
         now = context.clock.now()
         attempt = models.RateLimitAttempt
         result = await database.scalars(
@@ -46,6 +48,7 @@ class RateLimit:
         )
 
     async def consume_attempt(self, database: AsyncSession, context: AppContext, key: str) -> None:
+        await self.lock_key(database, context, key)
         await self.check_attempts(database, context, key)
         self.record_attempt(database, context, key)
 
@@ -67,7 +70,11 @@ async def verify_password_attempt(
     password: str,
     password_hash: str | None,
 ) -> bool:
-    """Verify `password`, and count a failure toward the PASSWORD_LIMIT of `email`."""
+    """Verify `password`, and count a failure toward the PASSWORD_LIMIT of `email`.
+
+    Call `PASSWORD_LIMIT.lock_key` before reading `password_hash`. A password change holds the same
+    lock, so a sign-in with the old password cannot create a session that outlives the change.
+    """
     await PASSWORD_LIMIT.check_attempts(database, context, email)
     if await verify_password(password, password_hash):
         return True

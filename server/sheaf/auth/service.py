@@ -2,7 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf import models
-from sheaf.auth.rate_limits import verify_password_attempt
+from sheaf.auth.rate_limits import PASSWORD_LIMIT, verify_password_attempt
 from sheaf.auth.schemas import LoginRequest, SignInResponse
 from sheaf.auth.sessions import create_session
 from sheaf.context import AppContext
@@ -19,6 +19,7 @@ async def verify_credentials(
     congregation_id = await database.scalar(
         select(models.Congregation.id).where(models.Congregation.code == request.congregation_code)
     )
+    await PASSWORD_LIMIT.lock_key(database, context, request.email)
     account = await database.scalar(
         select(models.Account).where(models.Account.email == request.email)
     )

@@ -1,7 +1,10 @@
+import asyncio
 from datetime import timedelta
 
 import pytest
 
+from sheaf.auth import rate_limits
+from sheaf.auth.passwords import verify_password
 from sheaf.domain.enums import SignInMethod
 from tests.factories import PASSWORD
 
@@ -80,3 +83,24 @@ async def test_change_revokes_the_accounts_other_sessions(
     clients = [*revoked_clients, member_client, secretary_client]
     statuses = [(await client.get("/sync/pull?since=0")).status_code for client in clients]
     assert statuses == [401, 401, 200, 200]
+
+
+async def test_sign_in_that_overlaps_the_change_does_not_outlive_it(
+    member_client, anonymous_client, member, congregation, monkeypatch
+):
+    changes = []
+
+    async def verify_during_a_change(password, password_hash):
+        monkeypatch.undo()
+        changes.append(asyncio.create_task(member_client.put("/me/password", json=CHANGE_REQUEST)))
+        await asyncio.wait(changes, timeout=1)
+        return await verify_password(password, password_hash)
+
+    monkeypatch.setattr(rate_limits, "verify_password", verify_during_a_change)
+    body = {"congregationCode": congregation.code, "email": member.email, "password": PASSWORD}
+
+    token = (await anonymous_client.post("/auth/login", json=body)).json()["token"]
+    await changes[0]
+
+    headers = {"Authorization": f"Bearer {token}"}
+    assert (await anonymous_client.get("/sync/pull?since=0", headers=headers)).status_code == 401
