@@ -17,7 +17,7 @@ router = APIRouter(prefix="/auth", tags=["auth"], responses=AUTH_ERROR_RESPONSES
 async def log_in(request: LoginRequest, database: Database, context: Context) -> SignInResponse:
     """Sign in with a password. The code and the address ignore case and surrounding spaces."""
     member = await service.verify_credentials(database, context, request)
-    return service.sign_in_member(database, context, member, SignInMethod.PASSWORD)
+    return await service.sign_in_member(database, context, member, SignInMethod.PASSWORD)
 
 
 @router.post(
@@ -46,7 +46,7 @@ async def verify_link(
 ) -> SignInResponse:
     """Sign in with the single-use token of a magic link or an invitation."""
     member = await links.consume_token(database, request.token, context.clock.now())
-    return service.sign_in_member(database, context, member, SignInMethod.LINK)
+    return await service.sign_in_member(database, context, member, SignInMethod.LINK)
 
 
 @router.post("/logout", status_code=status.HTTP_204_NO_CONTENT)

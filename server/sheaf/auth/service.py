@@ -10,6 +10,7 @@ from sheaf.domain.enums import SignInMethod
 from sheaf.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from sheaf.members.locks import lock_member
 from sheaf.members.schemas import Congregation, Member
+from sheaf.notifications.changes import Audience, ChangeScope, publish_change
 
 
 async def verify_credentials(
@@ -43,11 +44,15 @@ async def verify_credentials(
     return member
 
 
-def sign_in_member(
+async def sign_in_member(
     database: AsyncSession, context: AppContext, member: models.Member, method: SignInMethod
 ) -> SignInResponse:
     now = context.clock.now()
-    member.first_signed_in_at = member.first_signed_in_at or now
+    if member.first_signed_in_at is None:
+        member.first_signed_in_at = now
+        await publish_change(
+            database, member.congregation_id, Audience.SECRETARIES, ChangeScope.ADMIN
+        )
     return SignInResponse(
         token=create_session(database, member, method, context.settings.token_secret, now),
         member=Member.model_validate(member),
