@@ -1,10 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildTalk } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
+import { pressControl } from '../../test/screenActions';
 
 async function openMeetings(options?: Parameters<typeof renderSignedInApp>[0]) {
   const app = await renderSignedInApp(options);
-  await app.user.press(screen.getByRole('tab', { name: 'Meetings' }));
+  await pressControl('tab', 'Meetings');
   return app;
 }
 
@@ -27,9 +28,9 @@ test('lists upcoming talks from the next one on', async () => {
 });
 
 test('lists past talks from the latest one back', async () => {
-  const { user } = await openMeetings({ talks });
+  await openMeetings({ talks });
 
-  await user.press(screen.getByRole('tab', { name: 'Past' }));
+  await pressControl('tab', 'Past');
 
   expect(await listTalkTitles()).toEqual(['Talk in March', 'Talk in December']);
 });

@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMember, buildTalk } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
+import { pressButton, pressControl, typeInto } from '../../test/screenActions';
 import type { InMemoryServer } from '../../test/server/InMemoryServer';
 import type { Talk } from '../domain/records';
 
@@ -8,13 +9,9 @@ type AppOptions = Parameters<typeof renderSignedInApp>[0];
 
 const talk = buildTalk();
 
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function openForm(buttonName: string | RegExp, options: AppOptions) {
   const app = await renderSignedInApp({ member: { role: 'secretary' }, ...options });
-  await app.user.press(screen.getByRole('tab', { name: 'Meetings' }));
+  await pressControl('tab', 'Meetings');
   await pressButton(buttonName);
   await screen.findByLabelText('Title');
   return app;
@@ -28,15 +25,11 @@ function openExistingTalk() {
   return openForm(new RegExp(talk.title), { talks: [talk] });
 }
 
-function fillField(label: string, text: string) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-}
-
 async function pickStart(date: string, time: string) {
   await pressButton(/^Date:/);
-  fillField('Picked date', date);
+  await typeInto('Picked date', date);
   await pressButton(/^Time:/);
-  fillField('Picked time', time);
+  await typeInto('Picked time', time);
 }
 
 function expectServerTalks(server: InMemoryServer, expected: Partial<Talk>[]) {
@@ -46,9 +39,9 @@ function expectServerTalks(server: InMemoryServer, expected: Partial<Talk>[]) {
 test('sends a new talk without surrounding spaces', async () => {
   const { server } = await openNewTalk();
 
-  fillField('Title', ' Honesty at work ');
-  fillField('Speaker', 'Joseph Amadi ');
-  fillField('Speaker’s congregation', ' ');
+  await typeInto('Title', ' Honesty at work ');
+  await typeInto('Speaker', 'Joseph Amadi ');
+  await typeInto('Speaker’s congregation', ' ');
   await pressButton('Save talk');
 
   await expectServerTalks(server, [
@@ -61,7 +54,7 @@ test('reads the picked time as congregation time on a phone in another zone', as
     configureServices: ({ clock }) => clock.setTimeZone('Asia/Tokyo'),
   });
 
-  fillField('Title', 'Honesty at work');
+  await typeInto('Title', 'Honesty at work');
   await pickStart('2026-11-01', '10:00');
   await pressButton('Save talk');
 
@@ -72,7 +65,7 @@ test('suggests the same local time a week after the latest talk, across a clock 
   const latestTalk = buildTalk({ date: '2026-10-25T13:30:00.000Z' });
   const { server } = await openNewTalk({ talks: [latestTalk] });
 
-  fillField('Title', 'Honesty at work');
+  await typeInto('Title', 'Honesty at work');
   await pressButton('Save talk');
 
   await expectServerTalks(server, [latestTalk, { date: '2026-11-01T14:30:00.000Z' }]);
@@ -81,7 +74,7 @@ test('suggests the same local time a week after the latest talk, across a clock 
 test('refuses a time that daylight saving skips', async () => {
   await openNewTalk();
 
-  fillField('Title', 'Honesty at work');
+  await typeInto('Title', 'Honesty at work');
   await pickStart('2027-03-14', '02:30');
   await pressButton('Save talk');
 
@@ -91,7 +84,7 @@ test('refuses a time that daylight saving skips', async () => {
 test('refuses a title of spaces', async () => {
   await openNewTalk();
 
-  fillField('Title', '  ');
+  await typeInto('Title', '  ');
   await pressButton('Save talk');
 
   expect(await screen.findByText('Enter the talk’s title.')).toBeOnTheScreen();
@@ -100,7 +93,7 @@ test('refuses a title of spaces', async () => {
 test('asks before discarding a changed form', async () => {
   await openNewTalk();
 
-  fillField('Title', 'Honesty at work');
+  await typeInto('Title', 'Honesty at work');
   await pressButton('Close');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
@@ -109,7 +102,7 @@ test('asks before discarding a changed form', async () => {
 test('sends an edit under the id of the talk', async () => {
   const { server } = await openExistingTalk();
 
-  fillField('Speaker', 'Joseph Amadi');
+  await typeInto('Speaker', 'Joseph Amadi');
   await pressButton('Save talk');
 
   await expectServerTalks(server, [{ id: talk.id, date: talk.date, speaker: 'Joseph Amadi' }]);
@@ -138,7 +131,7 @@ test('marks a talk that was saved offline as waiting', async () => {
   const { services } = await openNewTalk();
   act(() => services.connectivity.setOnline(false));
 
-  fillField('Title', 'Honesty at work');
+  await typeInto('Title', 'Honesty at work');
   await pressButton('Save talk');
 
   expect(await screen.findByLabelText(/^Honesty at work.*Waiting to sync$/)).toBeOnTheScreen();
@@ -156,7 +149,7 @@ describe('for a secretary who was demoted while offline', () => {
 
   test('marks a refused edit with its reason', async () => {
     const reconnectAsPublisher = await openTalkBeforeDemotion();
-    fillField('Speaker', 'Joseph Amadi');
+    await typeInto('Speaker', 'Joseph Amadi');
     await pressButton('Save talk');
     await screen.findByText('Waiting to sync');
 
