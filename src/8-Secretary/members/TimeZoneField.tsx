@@ -4,7 +4,8 @@ import { EmptyState } from '../../components/EmptyState';
 import { OptionSheet } from '../../components/OptionSheet';
 import { PickerBox } from '../../components/form/PickerBox';
 import { createSearch } from '../../domain/search';
-import { getTimeZoneCity, listTimeZoneOptions } from './timeZones';
+import { useFormatters } from '../../i18n/formatters';
+import { listTimeZoneOptions } from './timeZones';
 
 interface TimeZoneFieldProps {
   value: string;
@@ -13,6 +14,7 @@ interface TimeZoneFieldProps {
 
 export function TimeZoneField({ value, onChange }: TimeZoneFieldProps): ReactElement {
   const { t } = useTranslation('members');
+  const { formatTimeZone } = useFormatters();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   return (
     <>
@@ -20,7 +22,7 @@ export function TimeZoneField({ value, onChange }: TimeZoneFieldProps): ReactEle
         label={t('congregation.timeZone')}
         hint={t('congregation.timeZoneHint')}
         icon="globe-outline"
-        valueText={getTimeZoneCity(value)}
+        valueText={formatTimeZone(value)}
         onPress={() => setIsSheetVisible(true)}
       />
       {isSheetVisible && (
