@@ -14,17 +14,6 @@ export function BarCanvas({ width, height, gap, bars, dashedLine }: BarCanvasPro
 
   return (
     <Canvas style={{ width, height }}>
-      {dashedLine && (
-        <Line
-          p1={vec(0, lineY)}
-          p2={vec(width, lineY)}
-          color={dashedLine.color}
-          style="stroke"
-          strokeWidth={LINE_WIDTH}
-        >
-          <DashPathEffect intervals={DASH_INTERVALS} />
-        </Line>
-      )}
       {bars.map((bar, index) => {
         const barHeight = Math.max(height * bar.ratio, MIN_BAR_HEIGHT);
         return (
@@ -39,6 +28,17 @@ export function BarCanvas({ width, height, gap, bars, dashedLine }: BarCanvasPro
           />
         );
       })}
+      {dashedLine && (
+        <Line
+          p1={vec(0, lineY)}
+          p2={vec(width, lineY)}
+          color={dashedLine.color}
+          style="stroke"
+          strokeWidth={LINE_WIDTH}
+        >
+          <DashPathEffect intervals={DASH_INTERVALS} />
+        </Line>
+      )}
     </Canvas>
   );
 }
