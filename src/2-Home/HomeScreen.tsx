@@ -4,6 +4,7 @@ import { AssistantMonthRow } from '../components/AssistantMonthRow';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
+import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { IconButton } from '../components/IconButton';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
@@ -15,9 +16,9 @@ import type { ScreenProps } from '../navigation/routes';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useProfile, useToday } from '../state/hooks';
 import { useSummaryInput } from '../state/monthSummaryHooks';
+import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { useSyncRefresh } from '../state/useSyncRefresh';
 import { DeadlineLink } from './DeadlineLink';
-import { FirstSyncProgress } from './FirstSyncProgress';
 import { HoursCard } from './HoursCard';
 import { ReportPrompt } from './ReportPrompt';
 import { ReportSyncBanner } from './ReportSyncBanner';
@@ -26,7 +27,6 @@ import { SyncChip } from './SyncChip';
 import { TimerCard } from './TimerCard';
 import { TotalsCard } from './TotalsCard';
 import { UpNext } from './UpNext';
-import { useIsFirstSyncPending } from './useIsFirstSyncPending';
 import { useLogAction } from './useLogAction';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
@@ -64,13 +64,14 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 function HomeContent(): ReactElement | null {
   const { data: input, error, refetch } = useSummaryInput();
   const isFirstSyncPending = useIsFirstSyncPending();
+  const logAction = useLogAction();
   if (error) {
     return (
       <ErrorState icon="alert-circle-outline" message={getErrorMessage(error)} onRetry={refetch} />
     );
   }
   if (isFirstSyncPending) {
-    return <FirstSyncProgress />;
+    return <FirstSyncProgress fallbackAction={logAction} />;
   }
   return input ? <HomeCards input={input} /> : null;
 }

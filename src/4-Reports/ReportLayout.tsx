@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { FormScreen } from '../components/FormScreen';
+import { ReportSyncNotice } from '../components/ReportSyncNotice';
 import type { MonthSummary } from '../domain/monthSummary';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { useProfile } from '../state/hooks';
-import { ReportSyncNotice } from './ReportSyncNotice';
 
 interface ReportLayoutProps {
   summary: MonthSummary;
@@ -19,7 +19,6 @@ export function ReportLayout({ summary, footer, children }: ReportLayoutProps): 
   const { t } = useTranslation(['report', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const { member } = useProfile();
-  const report = summary.submittedReport ?? summary.draftReport;
 
   return (
     <FormScreen title={t('title')} footer={footer}>
@@ -35,7 +34,7 @@ export function ReportLayout({ summary, footer, children }: ReportLayoutProps): 
           })}
         </AppText>
       </View>
-      {report && <ReportSyncNotice report={report} isPastDeadline={summary.daysLeft < 0} />}
+      <ReportSyncNotice summary={summary} />
       {children}
     </FormScreen>
   );

@@ -1,24 +1,44 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../components/ErrorState';
+import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSummaryInput } from '../state/monthSummaryHooks';
+import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { MonthList } from './MonthList';
 
 export function HistoryScreen(): ReactElement {
   const { t } = useTranslation('history');
-  const { data: input, error, refetch } = useSummaryInput();
   return (
     <SectionScreen title={t('title')}>
-      {error ? (
-        <ScreenScroll>
-          <ErrorState icon="alert-outline" message={getErrorMessage(error)} onRetry={refetch} />
-        </ScreenScroll>
-      ) : (
-        input && <MonthList input={input} />
-      )}
+      <HistoryContent />
     </SectionScreen>
   );
+}
+
+function HistoryContent(): ReactElement | null {
+  const { data: input, error, refetch } = useSummaryInput();
+  const isFirstSyncPending = useIsFirstSyncPending();
+  if (error) {
+    return (
+      <ScreenScroll>
+        <ErrorState
+          icon="alert-circle-outline"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
+      </ScreenScroll>
+    );
+  }
+  // A month whose report has not arrived yet would look unsubmitted and invite a second one.
+  if (isFirstSyncPending) {
+    return (
+      <ScreenScroll>
+        <FirstSyncProgress />
+      </ScreenScroll>
+    );
+  }
+  return input ? <MonthList input={input} /> : null;
 }

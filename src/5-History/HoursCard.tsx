@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { MonthBarChart } from '../components/MonthBarChart';
+import { SplitRow } from '../components/SplitRow';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import { getMonthOfDate } from '../domain/calendar';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import type { RecentMonths } from '../domain/history';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
-import { SPACING } from '../theme';
 
 export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
   const { t } = useTranslation('history');
@@ -22,7 +21,7 @@ export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): Rea
 
   return (
     <Card>
-      <View style={styles.header}>
+      <SplitRow>
         <AppText role="heading" variant="bodyStrong">
           {t('recent.title')}
         </AppText>
@@ -35,7 +34,7 @@ export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): Rea
             {selected.goalHours !== null && ` · ${t('recent.goal', { hours: selected.goalHours })}`}
           </AppText>
         )}
-      </View>
+      </SplitRow>
       <MonthBarChart
         label={t('recent.chartLabel')}
         bars={months.map(({ month, countedMinutes }) => ({
@@ -62,13 +61,3 @@ export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): Rea
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
-});

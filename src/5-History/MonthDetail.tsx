@@ -5,6 +5,7 @@ import { AddButton } from '../components/AddButton';
 import { Card } from '../components/Card';
 import { Divider } from '../components/Divider';
 import { Notice } from '../components/Notice';
+import { ReportSyncNotice } from '../components/ReportSyncNotice';
 import { SectionedList } from '../components/SectionedList';
 import { SubmittedReportCard } from '../components/SubmittedReportCard';
 import { getFirstDate, getLastDate } from '../domain/calendar';
@@ -33,6 +34,7 @@ export function MonthDetail({ summary, entries }: MonthDetailProps): ReactElemen
   const entriesByDate = groupBy(entries, entry => entry.date);
   const lastDate = getLastDate(summary.month);
   const isLocked = summary.submittedReport !== null;
+  const hasCalendar = !isLocked || entries.length > 0;
   // Another phone's entry can be in a month that has not begun in this phone's time zone.
   const canAddEntry = !isLocked && getFirstDate(summary.month) <= today;
 
@@ -67,16 +69,19 @@ export function MonthDetail({ summary, entries }: MonthDetailProps): ReactElemen
         renderItem={entry => <EntryRow entry={entry} onEdit={isLocked ? undefined : editEntry} />}
         header={
           <>
-            <Card>
-              <MonthTotals summary={summary} />
-              <Divider />
-              <MonthCalendar
-                month={summary.month}
-                today={today}
-                entriesByDate={entriesByDate}
-                onSelect={isLocked ? undefined : openDate}
-              />
-            </Card>
+            <ReportSyncNotice summary={summary} />
+            {hasCalendar && (
+              <Card>
+                <MonthTotals summary={summary} />
+                <Divider />
+                <MonthCalendar
+                  month={summary.month}
+                  today={today}
+                  entriesByDate={entriesByDate}
+                  onSelect={isLocked ? undefined : openDate}
+                />
+              </Card>
+            )}
             <SubmittedReportCard summary={summary} />
             <SubmitBanner summary={summary} />
           </>

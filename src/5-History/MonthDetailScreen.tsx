@@ -26,7 +26,7 @@ export function MonthDetailScreen({ route }: ScreenProps<'MonthDetail'>): ReactE
       {error ? (
         <ScreenScroll>
           <ErrorState
-            icon="alert-outline"
+            icon="alert-circle-outline"
             message={getErrorMessage(error)}
             onRetry={refetchQueries}
           />

@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../components/Banner';
 import type { MonthSummary, ReportState } from '../domain/monthSummary';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 
 /** Leads to Report Submit. It renders nothing before the report opens or once it is submitted. */
 export function SubmitBanner({ summary }: { summary: MonthSummary }): ReactElement | null {
   const { t } = useTranslation('history');
   const { formatDate, formatMonth } = useFormatters();
   const navigation = useNavigation();
-  const { month, reportState, deadlineDate, draftReport } = summary;
+  const { month, reportState, deadlineDate } = summary;
   const messages: Partial<Record<ReportState, string>> = {
     due: t('report.due', { date: formatDate(deadlineDate, 'dayMonth') }),
     overdue: t('report.overdue'),
@@ -21,13 +20,12 @@ export function SubmitBanner({ summary }: { summary: MonthSummary }): ReactEleme
   if (!message) {
     return null;
   }
-  const rejectionCode = draftReport?.rejectionCode;
   return (
     <Banner
       icon="document-text-outline"
       tone={reportState === 'not_expected' ? 'neutral' : 'warning'}
       title={t('report.title')}
-      message={rejectionCode ? getErrorMessage({ code: rejectionCode }) : message}
+      message={message}
       actionVariant="outline"
       action={{
         label: t('report.submit'),

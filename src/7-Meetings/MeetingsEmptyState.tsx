@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
+import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import type { TalkPeriod } from '../domain/talks';
+import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
+import { SPACING } from '../theme';
 
 interface MeetingsEmptyStateProps {
   period: TalkPeriod;
@@ -11,6 +15,14 @@ interface MeetingsEmptyStateProps {
 
 export function MeetingsEmptyState({ period, onAdd }: MeetingsEmptyStateProps): ReactElement {
   const { t } = useTranslation('meetings');
+  const isFirstSyncPending = useIsFirstSyncPending();
+  if (isFirstSyncPending) {
+    return (
+      <View style={styles.progress}>
+        <FirstSyncProgress />
+      </View>
+    );
+  }
   if (period === 'past') {
     return (
       <EmptyState
@@ -29,3 +41,7 @@ export function MeetingsEmptyState({ period, onAdd }: MeetingsEmptyStateProps): 
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { flexGrow: 1, gap: SPACING.md },
+});

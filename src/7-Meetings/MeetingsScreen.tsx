@@ -86,7 +86,11 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactEl
         }
         empty={
           error ? (
-            <ErrorState icon="alert-outline" message={getErrorMessage(error)} onRetry={refetch} />
+            <ErrorState
+              icon="alert-circle-outline"
+              message={getErrorMessage(error)}
+              onRetry={refetch}
+            />
           ) : (
             talks && (
               <MeetingsEmptyState period={period} onAdd={isSecretary ? addTalk : undefined} />

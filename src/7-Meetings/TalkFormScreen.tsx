@@ -17,7 +17,11 @@ export function TalkFormScreen({ route }: ScreenProps<'TalkForm'>): ReactElement
   return (
     <FormScreen>
       {error && (
-        <ErrorState icon="alert-outline" message={getErrorMessage(error)} onRetry={refetch} />
+        <ErrorState
+          icon="alert-circle-outline"
+          message={getErrorMessage(error)}
+          onRetry={refetch}
+        />
       )}
     </FormScreen>
   );

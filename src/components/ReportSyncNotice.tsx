@@ -1,30 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
-import { showFailureToast } from '../components/toast';
-import type { Report, Stored } from '../domain/records';
+import type { MonthSummary } from '../domain/monthSummary';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useDismissConflictMutation } from '../state/syncEndpoints';
-
-interface ReportSyncNoticeProps {
-  report: Stored<Report>;
-  isPastDeadline: boolean;
-}
+import { Button } from './Button';
+import { Notice } from './Notice';
+import { showFailureToast } from './toast';
 
 /** Says why the server did not apply this phone's report or Unsubmit. */
-export function ReportSyncNotice({
-  report,
-  isPastDeadline,
-}: ReportSyncNoticeProps): ReactElement | null {
+export function ReportSyncNotice({ summary }: { summary: MonthSummary }): ReactElement | null {
   const { t } = useTranslation('report');
   const [dismissConflict] = useDismissConflictMutation();
+  const report = summary.submittedReport ?? summary.draftReport;
+  const isPastDeadline = summary.daysLeft < 0;
 
-  if (report.syncState === 'rejected') {
+  if (report?.syncState === 'rejected') {
     const reason = getErrorMessage({ code: report.rejectionCode });
     return <Notice tone="danger" message={t('sync.rejected', { reason })} />;
   }
-  if (report.syncState !== 'conflict') {
+  if (report?.syncState !== 'conflict') {
     return null;
   }
   const keptMessage = isPastDeadline ? t('sync.keptAfterDeadline') : t('sync.replaced');

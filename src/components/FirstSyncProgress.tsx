@@ -1,21 +1,19 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '../components/Banner';
-import { Button } from '../components/Button';
-import { ErrorState } from '../components/ErrorState';
-import { Skeleton } from '../components/Skeleton';
 import { useFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { requestSync } from '../state/syncThunks';
-import { useLogAction } from './useLogAction';
+import { Banner } from './Banner';
+import { Button, type Action } from './Button';
+import { ErrorState } from './ErrorState';
+import { Skeleton } from './Skeleton';
 
-/** Replaces Home's figures while the phone holds only part of the member's records. */
-export function FirstSyncProgress(): ReactElement {
+/** Replaces a screen's content while the phone holds only part of the member's records. */
+export function FirstSyncProgress({ fallbackAction }: { fallbackAction?: Action }): ReactElement {
   const { t } = useTranslation('home');
   const { formatNumber } = useFormatters();
   const dispatch = useAppDispatch();
-  const logAction = useLogAction();
   const { isOnline, isSyncing, failure, pulledRecordCount } = useAppSelector(state => state.sync);
 
   if (!isSyncing && (failure || !isOnline)) {
@@ -26,7 +24,7 @@ export function FirstSyncProgress(): ReactElement {
           message={isOnline ? getErrorMessage(failure) : t('firstSync.offline')}
           onRetry={() => dispatch(requestSync())}
         />
-        <Button {...logAction} variant="outline" />
+        {fallbackAction && <Button {...fallbackAction} variant="outline" />}
       </>
     );
   }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import { useAppSelector } from '../state/hooks';
-import { useGetMonthRecordsQuery } from '../state/monthEndpoints';
+import { useAppSelector } from './hooks';
+import { useGetMonthRecordsQuery } from './monthEndpoints';
 
 /** True until the first sync has ended and the totals have been read again after it. */
 export function useIsFirstSyncPending(): boolean {
