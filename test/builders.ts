@@ -20,6 +20,7 @@ export function buildCongregation(overrides: Partial<Congregation> = {}): Congre
     code: 'K7M2QD',
     deadlineDay: 20,
     timezone: 'America/New_York',
+    syncEpoch: '00000000-0000-4000-8000-00000000e001',
     ...overrides,
   };
 }

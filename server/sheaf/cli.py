@@ -8,7 +8,7 @@ import typer
 from pydantic import ValidationError
 from sqlalchemy import select
 
-from sheaf import models
+from sheaf import models, restore
 from sheaf.clock import SystemClock
 from sheaf.config import DatabaseSettings, ProductionSettings, load_settings
 from sheaf.congregations import service
@@ -141,5 +141,17 @@ def rotate_keys() -> None:
     async def run_command(context: AppContext) -> None:
         row_count = await reencrypt_database(context.session_factory)
         typer.echo(f"Re-encrypted rows: {row_count}. Only older backups need the other keys.")
+
+    run_with_context(run_command)
+
+
+@cli.command()
+def finish_restore() -> None:
+    """After restoring a backup, sign everyone out and make phones send their records again."""
+
+    async def run_command(context: AppContext) -> None:
+        async with context.session_factory.begin() as database:
+            await restore.finish_restore(database)
+        typer.echo("Everyone is signed out. Each phone sends its records at its next sign-in.")
 
     run_with_context(run_command)

@@ -48,6 +48,18 @@ test('the data can be exported without signing in', async () => {
   await waitFor(() => expect(phone.services.shareSheet.sharedFiles).toHaveLength(1));
 });
 
+test('signing out does not promise that the server has every synced record', async () => {
+  const server = await startServer();
+  const phone = await signInPhone(server);
+  server.sessionTokens.clear();
+  launchApp(phone.services);
+
+  await pressButton('Export or erase this phone’s data');
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/Sign in once more first/)).toBeOnTheScreen();
+});
+
 test('another member is warned about the changes that their sign-in would erase', async () => {
   await signInAsOtherMember();
 

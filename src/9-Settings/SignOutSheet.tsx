@@ -4,13 +4,15 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { showFailureToast } from '../components/toast';
 import { isUnsent } from '../domain/syncedRecords';
 import { describeUnsentRecords } from '../i18n/describeUnsentRecords';
-import { useAppDispatch } from '../state/hooks';
+import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { signOut } from '../state/sessionThunks';
 import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['settings', 'sync']);
   const dispatch = useAppDispatch();
+  // An ended session can mean a restored backup, which lacks records that had synced.
+  const hasSession = useAppSelector(state => state.session.token !== null);
   const { data: records = [], isLoading } = useListUnsyncedRecordsQuery();
   const unsentRecords = records.filter(isUnsent);
   const hasUnsentRecords = unsentRecords.length > 0;
@@ -28,7 +30,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       message={
         hasUnsentRecords
           ? t('signOut.unsentMessage', { changes: describeUnsentRecords(unsentRecords) })
-          : t('signOut.message')
+          : t(hasSession ? 'signOut.message' : 'signOut.expiredMessage')
       }
       cancelLabel={t('signOut.cancel')}
       confirmLabel={t('signOut.confirm')}

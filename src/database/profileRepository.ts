@@ -13,8 +13,6 @@ export async function saveProfile(
   { db }: Transaction,
   { member, congregation }: Profile,
 ): Promise<void> {
-  await db
-    .insert(profile)
-    .values({ memberId: member.id, member, congregation })
-    .onConflictDoUpdate({ target: profile.memberId, set: { member, congregation } });
+  await db.delete(profile);
+  await db.insert(profile).values({ memberId: member.id, member, congregation });
 }

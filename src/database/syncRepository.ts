@@ -1,7 +1,8 @@
 // The transitions of `syncState`.
 import { and, eq, inArray } from 'drizzle-orm';
-import type { Stored, SyncState } from '../domain/records';
+import type { Role, Stored, SyncState } from '../domain/records';
 import {
+  CHANGE_TYPES,
   getRecordKey,
   RECORD_TYPES,
   type Change,
@@ -89,6 +90,14 @@ export async function savePulledRecords<Type extends RecordType>(
     }))
     .filter(({ syncState }) => syncState === 'synced' || syncState === 'conflict');
   await upsertRecords(transaction, type, records);
+}
+
+/** Queues all that `role` may write. `updatedAt` stays, so the latest edit still wins. */
+export async function markAllPending({ db }: Transaction, role: Role): Promise<void> {
+  const writableTypes = CHANGE_TYPES.filter(type => type !== 'talks' || role === 'secretary');
+  for (const type of writableTypes) {
+    await db.update(CHANGE_TABLES[type].table).set({ syncState: 'pending', rejectionCode: null });
+  }
 }
 
 export function retryRejectedRecord(

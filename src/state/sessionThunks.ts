@@ -7,10 +7,14 @@ import {
   readSecret,
 } from '../database/databaseLifecycle';
 import { findProfile, saveProfile } from '../database/profileRepository';
+import { markAllPending } from '../database/syncRepository';
 import { toFailure } from '../domain/errors';
+import { isSameMember, isServerRestored } from '../domain/profiles';
 import type { Profile } from '../domain/records';
-import { readLastSyncedAt } from '../sync/pullCursor';
+import { CHANGE_TYPES } from '../domain/syncedRecords';
+import { readLastSyncedAt, resetPullCursor } from '../sync/pullCursor';
 import { getDatabase } from './AppContext';
+import { tablesChanged } from './localApi';
 import {
   profileChanged,
   selectProfile,
@@ -47,9 +51,17 @@ export function startSession({
 }: Schemas['SignInResponse']): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
     dispatch(revokeToken(getState().session.token));
-    if (getState().session.profile?.member.id !== profile.member.id) {
+    const storedProfile = getState().session.profile;
+    if (!storedProfile || !isSameMember(storedProfile, profile)) {
       await dispatch(eraseLocalData());
       context.database = await createDatabase(context.services);
+    } else if (isServerRestored(storedProfile, profile)) {
+      // Before the new profile is saved, so that the next sign-in repeats an interrupted attempt.
+      await resetPullCursor(context.services.settingsStorage);
+      await getDatabase(context).runTransaction(transaction =>
+        markAllPending(transaction, profile.member.role),
+      );
+      dispatch(tablesChanged([...CHANGE_TYPES]));
     }
     await getDatabase(context).runTransaction(transaction => saveProfile(transaction, profile));
     await context.services.keystore.setSecret('sessionToken', token);

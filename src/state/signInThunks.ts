@@ -1,6 +1,7 @@
 import { createApiClient } from '../api/client';
 import type { Schemas } from '../api/schemas';
 import { listUnsyncedChanges } from '../database/syncRepository';
+import { isSameMember } from '../domain/profiles';
 import { isUnsent, type Change } from '../domain/syncedRecords';
 import { getDatabase } from './AppContext';
 import { startSession } from './sessionThunks';
@@ -32,7 +33,7 @@ export function verifyCredentials(credentials: Credentials): AppThunk<Promise<Ve
       credentials,
     );
     const { profile } = getState().session;
-    const isOtherMember = profile !== null && profile.member.id !== response.member.id;
+    const isOtherMember = profile !== null && !isSameMember(profile, response);
     const records = isOtherMember ? await getDatabase(context).runQuery(listUnsyncedChanges) : [];
     return { response, isByLink, unsentRecords: records.filter(isUnsent) };
   };

@@ -30,6 +30,11 @@ export class RecordStore {
     this.changes.set(changeKey, { type, record, syncTimestamp: this.lastSyncTimestamp });
   }
 
+  deleteAllRecords(): void {
+    this.changes.clear();
+    this.lastSyncTimestamp = 0;
+  }
+
   /** The latest `updatedAt` wins, and repeating the stored record is harmless. */
   mergeRecord<Type extends RecordType>(type: Type, record: ServerRecord<Type>): Schemas['Outcome'] {
     const stored = this.findRecord(type, getRecordKey(record));

@@ -25,6 +25,7 @@ def upgrade() -> None:
         sa.Column("deadline_day", sa.Integer(), nullable=False),
         sa.Column("timezone", sa.Text(), nullable=False),
         sa.Column("last_sync_timestamp", sa.BigInteger(), nullable=False),
+        sa.Column("sync_epoch", sa.Uuid(), nullable=False),
         sa.CheckConstraint(
             "deadline_day BETWEEN 1 AND 28", name=op.f("ck_congregations_deadline_day")
         ),

@@ -13,11 +13,14 @@ from sheaf.schemas import (
 
 
 class Congregation(Schema):
+    """`syncEpoch` changes when a backup is restored. A phone then sends all its records again."""
+
     id: UUID
     name: str
     code: str
     deadline_day: int
     timezone: str
+    sync_epoch: UUID
 
 
 class MemberBase(Schema):

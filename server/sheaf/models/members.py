@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import CheckConstraint, ForeignKey, String, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -26,6 +26,7 @@ class Congregation(Base):
     deadline_day: Mapped[int]
     timezone: Mapped[str]
     last_sync_timestamp: Mapped[SyncTimestamp] = mapped_column(default=0)
+    sync_epoch: Mapped[UUID] = mapped_column(default=uuid4)
 
 
 class Account(Base):
