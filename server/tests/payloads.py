@@ -11,6 +11,10 @@ LATER = "2026-04-10T11:00:00.000Z"
 LATEST = "2026-04-10T11:30:00.000Z"
 
 
+def build_headers(token):
+    return {"Authorization": f"Bearer {token}"}
+
+
 def build_record(defaults, fields):
     return {"id": str(uuid4()), "updatedAt": UPDATED_AT, "deleted": False} | defaults | fields
 

@@ -7,6 +7,7 @@ from sheaf.auth import rate_limits
 from sheaf.auth.passwords import verify_password
 from sheaf.domain.enums import SignInMethod
 from tests.factories import PASSWORD
+from tests.payloads import build_headers
 
 NEW_PASSWORD = "a brand new password"
 CHANGE_REQUEST = {"currentPassword": PASSWORD, "newPassword": NEW_PASSWORD}
@@ -53,7 +54,7 @@ async def test_change_requires_the_current_password(member_client, current_passw
 async def test_link_session_can_replace_a_forgotten_password_for_an_hour(
     anonymous_client, factory, member, clock, age_minutes, expected_status
 ):
-    headers = {"Authorization": f"Bearer {await factory.create_token(member, SignInMethod.LINK)}"}
+    headers = build_headers(await factory.create_token(member, SignInMethod.LINK))
     clock.advance_time(timedelta(minutes=age_minutes))
 
     response = await anonymous_client.put(
@@ -85,22 +86,25 @@ async def test_change_revokes_the_accounts_other_sessions(
     assert statuses == [401, 401, 200, 200]
 
 
-async def test_sign_in_that_overlaps_the_change_does_not_outlive_it(
-    member_client, anonymous_client, member, congregation, monkeypatch
+async def test_sign_in_that_overlaps_a_reset_does_not_outlive_it(
+    anonymous_client, factory, member, congregation, monkeypatch
 ):
-    changes = []
+    link_headers = build_headers(await factory.create_token(member, SignInMethod.LINK))
+    reset = anonymous_client.put(
+        "/me/password", json={"newPassword": NEW_PASSWORD}, headers=link_headers
+    )
+    reset_tasks = []
 
-    async def verify_during_a_change(password, password_hash):
-        monkeypatch.undo()
-        changes.append(asyncio.create_task(member_client.put("/me/password", json=CHANGE_REQUEST)))
-        await asyncio.wait(changes, timeout=1)
+    async def verify_during_reset(password, password_hash):
+        reset_tasks.append(asyncio.create_task(reset))
+        await asyncio.wait(reset_tasks, timeout=2)
         return await verify_password(password, password_hash)
 
-    monkeypatch.setattr(rate_limits, "verify_password", verify_during_a_change)
+    monkeypatch.setattr(rate_limits, "verify_password", verify_during_reset)
     body = {"congregationCode": congregation.code, "email": member.email, "password": PASSWORD}
 
     token = (await anonymous_client.post("/auth/login", json=body)).json()["token"]
-    await changes[0]
+    await asyncio.gather(*reset_tasks)
 
-    headers = {"Authorization": f"Bearer {token}"}
-    assert (await anonymous_client.get("/sync/pull?since=0", headers=headers)).status_code == 401
+    response = await anonymous_client.get("/sync/pull?since=0", headers=build_headers(token))
+    assert response.status_code == 401

@@ -5,7 +5,7 @@ import pytest
 
 from dev.databases import drop_database, execute_maintenance_statement, replace_database_name
 from tests.mailbox import find_token
-from tests.payloads import build_report
+from tests.payloads import build_headers, build_report
 from tests.sockets import connect_socket
 
 MEMBER_EMAIL = "ruth@example.org"
@@ -42,10 +42,6 @@ def congregation_code(run_command):
 async def accept_invitation(client, inbox):
     response = await client.post("/auth/verify", json={"token": find_token(inbox.get_last_text())})
     return response.json()["token"]
-
-
-def build_headers(token):
-    return {"Authorization": f"Bearer {token}"}
 
 
 async def test_member_of_a_new_congregation_joins_reports_and_leaves(
