@@ -6,7 +6,7 @@ import { StackScreen } from '../../components/StackScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListMembersQuery } from '../../state/memberEndpoints';
 import { MemberDetails } from './MemberDetails';
-import { MembersPlaceholder } from './MembersPlaceholder';
+import { MemberPlaceholder } from './MemberPlaceholder';
 
 export function MemberDetailScreen({
   navigation,
@@ -31,7 +31,7 @@ export function MemberDetailScreen({
       }
     >
       <ScreenScroll>
-        {member ? <MemberDetails member={member} /> : <MembersPlaceholder {...query} />}
+        {member ? <MemberDetails member={member} /> : <MemberPlaceholder query={query} />}
       </ScreenScroll>
     </StackScreen>
   );

@@ -4,7 +4,7 @@ import { FormScreen } from '../../components/FormScreen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useListMembersQuery } from '../../state/memberEndpoints';
 import { MemberForm } from './MemberForm';
-import { MembersPlaceholder } from './MembersPlaceholder';
+import { MemberPlaceholder } from './MemberPlaceholder';
 import { listGroupNames } from './memberFilters';
 
 export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): ReactElement {
@@ -18,7 +18,7 @@ export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): ReactEle
   if (memberId && !member) {
     return (
       <FormScreen title={t('form.editTitle')}>
-        <MembersPlaceholder {...query} />
+        <MemberPlaceholder query={query} />
       </FormScreen>
     );
   }

@@ -5,26 +5,25 @@ import { AddButton } from '../../components/AddButton';
 import { Banner } from '../../components/Banner';
 import { ChoiceChips } from '../../components/ChoiceChips';
 import { EmptyState } from '../../components/EmptyState';
-import { Notice } from '../../components/Notice';
 import { SectionedList } from '../../components/SectionedList';
-import { useAsyncTask } from '../../components/useAsyncTask';
 import type { AdminMember } from '../../domain/records';
 import { createSearch } from '../../domain/search';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useProfile } from '../../state/hooks';
 import { useListMembersQuery } from '../../state/memberEndpoints';
+import { QueryStatus } from '../QueryStatus';
+import { GroupFilter } from '../reports/GroupFilter';
+import { usePullToRefresh } from '../usePullToRefresh';
 import { CongregationCard } from './CongregationCard';
 import { MemberRow } from './MemberRow';
-import { MembersPlaceholder } from './MembersPlaceholder';
 import { listGroupNames, matchesFilter, MEMBER_FILTERS, type MemberFilter } from './memberFilters';
 
 interface Criteria {
   query: string;
   filter: MemberFilter;
-  groupName: string | null;
+  groupName?: string;
 }
 
-const DEFAULT_CRITERIA: Criteria = { query: '', filter: 'all', groupName: null };
+const DEFAULT_CRITERIA: Criteria = { query: '', filter: 'all' };
 const NO_MEMBERS: AdminMember[] = [];
 
 function getSearchText({ displayName, email, groupName }: AdminMember): string {
@@ -35,19 +34,18 @@ export function MemberList(): ReactElement {
   const { t } = useTranslation('members');
   const navigation = useNavigation();
   const ownId = useProfile().member.id;
-  const { data, error, isFetching, refetch } = useListMembersQuery();
-  const refresh = useAsyncTask();
+  const membersQuery = useListMembersQuery();
+  const { data } = membersQuery;
+  const refreshProps = usePullToRefresh(membersQuery.refetch);
   const [criteria, setCriteria] = useState(DEFAULT_CRITERIA);
 
   const members = data ?? NO_MEMBERS;
   const searchMembers = useMemo(() => createSearch(members, getSearchText), [members]);
   const groupNames = useMemo(() => listGroupNames(members), [members]);
-  // A group ends when its last member leaves it, even while it is selected.
-  const selectedGroup = groupNames.find(name => name === criteria.groupName) ?? null;
   const matches = searchMembers(criteria.query).filter(
     member =>
       matchesFilter(member, criteria.filter) &&
-      (selectedGroup === null || member.groupName === selectedGroup),
+      (!criteria.groupName || member.groupName === criteria.groupName),
   );
   const activeMembers = members.filter(member => member.active);
   const unsentCount = activeMembers.filter(
@@ -57,7 +55,7 @@ export function MemberList(): ReactElement {
   const header = (
     <>
       <CongregationCard />
-      {data && error && <Notice tone="warning" message={getErrorMessage(error)} />}
+      <QueryStatus query={membersQuery} />
       {unsentCount > 0 && (
         <Banner
           icon="mail-unread-outline"
@@ -79,18 +77,11 @@ export function MemberList(): ReactElement {
         value={criteria.filter}
         onChange={filter => setCriteria({ ...criteria, filter })}
       />
-      {groupNames.length > 0 && (
-        <ChoiceChips
-          label={t('list.groupFilter')}
-          layout="scroll"
-          options={[null, ...groupNames].map(value => ({
-            value,
-            label: value ?? t('list.allGroups'),
-          }))}
-          value={selectedGroup}
-          onChange={groupName => setCriteria({ ...criteria, groupName })}
-        />
-      )}
+      <GroupFilter
+        groupNames={groupNames}
+        value={criteria.groupName}
+        onChange={groupName => setCriteria({ ...criteria, groupName })}
+      />
     </>
   );
   const noMatch = (
@@ -126,16 +117,9 @@ export function MemberList(): ReactElement {
         sections={[{ key: 'members', data: matches }]}
         getItemKey={member => member.id}
         renderItem={member => <MemberRow member={member} isSelf={member.id === ownId} />}
-        empty={
-          data ? (
-            noMatch
-          ) : (
-            <MembersPlaceholder error={error} isFetching={isFetching} refetch={refetch} />
-          )
-        }
+        empty={data && noMatch}
         footer={members.length === 1 && matches.length === 1 ? invitationPrompt : null}
-        isRefreshing={refresh.isRunning}
-        onRefresh={() => refresh.runTask(refetch)}
+        {...refreshProps}
       />
       {data && (
         <AddButton label={t('list.add')} onPress={() => navigation.navigate('MemberForm')} />
