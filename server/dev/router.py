@@ -1,15 +1,17 @@
 """Routes that control the fakes and create test data. Production has none of them."""
 
-import secrets
 from uuid import UUID
 
 from fastapi import APIRouter, status
 
 from dev.congregations import CongregationSeed, insert_congregation
+from dev.datasets.generator import Dataset, insert_dataset
+from dev.datasets.sizes import DATASET_COUNTS, DatasetSize
 from dev.fakes import FakeClock, FakeMailer
 from sheaf import models
 from sheaf.auth.schemas import SignInResponse
 from sheaf.auth.sessions import SESSION_LIFETIME, create_session
+from sheaf.congregations.service import generate_code
 from sheaf.dependencies import Context, Database, Now
 from sheaf.domain.enums import SignInMethod
 from sheaf.errors import ErrorCode, NotFoundError
@@ -26,6 +28,11 @@ class ClockState(Schema):
 
 class CreatedCongregation(Congregation):
     members: list[Member]
+
+
+class DatasetRequest(Schema):
+    size: DatasetSize
+    seed: int = 1
 
 
 class SessionSeed(Schema):
@@ -57,12 +64,16 @@ def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
         seed: CongregationSeed, database: Database, now: Now
     ) -> CreatedCongregation:
         """Create a congregation with a random code."""
-        code = secrets.token_hex(3).upper()
-        congregation, members = await insert_congregation(database, code, seed, now)
+        congregation, members = await insert_congregation(database, generate_code(), seed, now)
         return CreatedCongregation(
             **Congregation.model_validate(congregation).model_dump(),
             members=[Member.model_validate(member) for member in members],
         )
+
+    @router.post("/datasets")
+    async def create_dataset(request: DatasetRequest, database: Database, now: Now) -> Dataset:
+        """Create a congregation of generated data, and return its two logins."""
+        return await insert_dataset(database, DATASET_COUNTS[request.size], request.seed, now)
 
     @router.post("/sessions")
     async def sign_in_without_password(

@@ -1,5 +1,6 @@
 """Generated log entries, and the report figures that agree with them."""
 
+from collections import defaultdict
 from collections.abc import Sequence
 from datetime import date, datetime, timedelta
 from random import Random
@@ -8,8 +9,7 @@ from uuid import uuid4
 from sheaf.domain.enums import ContactStatus, ReportingRole
 from sheaf.domain.months import get_month
 from sheaf.reports.schemas import ReportFigures
-from sheaf.sync.records import MINUTE_STEP, LogEntry
-from sheaf.sync.schemas import PushRequest
+from sheaf.sync.records import MINUTE_STEP, Contact, LogEntry, Visit
 
 # Monday is 0.
 WEEKDAYS = {
@@ -45,25 +45,31 @@ def build_entries(
     ]
 
 
-def derive_figures(records: PushRequest, months: Sequence[str]) -> dict[str, ReportFigures]:
-    """Return the figures that the app would prefill from `records`, by month."""
-    study_ids = {
-        contact.id for contact in records.contacts if contact.status is ContactStatus.STUDY
-    }
+def derive_figures(
+    entries: Sequence[LogEntry],
+    contacts: Sequence[Contact],
+    visits: Sequence[Visit],
+    months: Sequence[str],
+) -> dict[str, ReportFigures]:
+    """Return the figures that the app would prefill from the records, by month."""
+    entries_by_month = defaultdict(list)
+    for entry in entries:
+        entries_by_month[get_month(entry.date)].append(entry)
+    visited_ids_by_month = defaultdict(set)
+    for visit in visits:
+        visited_ids_by_month[get_month(visit.date)].add(visit.contact_id)
+    study_ids = {contact.id for contact in contacts if contact.status is ContactStatus.STUDY}
+
     figures = {}
     carried_minutes = 0
     for month in months:
-        entries = [entry for entry in records.log_entries if get_month(entry.date) == month]
-        visited_ids = {
-            visit.contact_id for visit in records.visits if get_month(visit.date) == month
-        }
-        total_minutes = carried_minutes + sum(entry.minutes for entry in entries)
+        total_minutes = carried_minutes + sum(entry.minutes for entry in entries_by_month[month])
         hours, carried_minutes = divmod(total_minutes, 60)
         figures[month] = ReportFigures(
             participated=True,
             hours=hours,
-            return_visits=sum(entry.return_visits for entry in entries),
-            studies=len(study_ids & visited_ids),
+            return_visits=sum(entry.return_visits for entry in entries_by_month[month]),
+            studies=len(study_ids & visited_ids_by_month[month]),
         )
     return figures
 

@@ -10,6 +10,18 @@ from sheaf.reports.schemas import ReportFigures
 LATE_PROBABILITY = 0.05
 
 
+def generate_submission_time(
+    random: Random, congregation: models.Congregation, month: str, now: datetime
+) -> datetime:
+    is_late = random.random() < LATE_PROBABILITY
+    day_count = congregation.deadline_day + 2 if is_late else random.randint(1, 7)
+    submission_date = get_last_day(month) + timedelta(days=day_count)
+    submission_time = time(random.randint(8, 21), random.randint(0, 59))
+    return min(
+        now, datetime.combine(submission_date, submission_time, ZoneInfo(congregation.timezone))
+    )
+
+
 def build_report(
     random: Random,
     member: models.Member,
@@ -20,13 +32,7 @@ def build_report(
 ) -> models.Report:
     """The report of a member who never signed in is entered by `secretary`."""
     congregation = member.congregation
-    is_late = random.random() < LATE_PROBABILITY
-    day_count = congregation.deadline_day + 2 if is_late else random.randint(1, 7)
-    submission_date = get_last_day(month) + timedelta(days=day_count)
-    submission_time = time(random.randint(8, 21), random.randint(0, 59))
-    submitted_at = min(
-        now, datetime.combine(submission_date, submission_time, ZoneInfo(congregation.timezone))
-    )
+    submitted_at = generate_submission_time(random, congregation, month, now)
     is_on_paper = member.first_signed_in_at is None
     report = models.Report(
         congregation_id=congregation.id,

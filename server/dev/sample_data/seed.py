@@ -25,6 +25,7 @@ from sheaf.domain.months import (
     get_local_month,
     list_months,
 )
+from sheaf.reports.schemas import ReportFigures
 from sheaf.schemas import normalize_instant
 from sheaf.sync.push import apply_push
 from sheaf.sync.schemas import PushRequest
@@ -68,8 +69,13 @@ async def insert_synced_rows(
 
 
 async def seed_records(
-    database: AsyncSession, random: Random, member: models.Member, now: datetime
-) -> PushRequest:
+    database: AsyncSession,
+    random: Random,
+    member: models.Member,
+    months: Sequence[str],
+    now: datetime,
+) -> dict[str, ReportFigures]:
+    """Return the report figures that agree with the inserted records, by month."""
     today = get_local_date(now, TIMEZONE)
     first_date = get_first_day(member.first_report_month)
     entries = build_entries(random, member.reporting_role, first_date, today, now)
@@ -77,7 +83,7 @@ async def seed_records(
     contacts, visits = build_contacts(contact_count, today, now)
     records = PushRequest(log_entries=entries, contacts=contacts, visits=visits)
     await apply_push(database, member, records, now)
-    return records
+    return derive_figures(entries, contacts, visits, months)
 
 
 async def insert_riverside_members(database: AsyncSession, now: datetime) -> list[models.Member]:
@@ -104,7 +110,7 @@ async def seed_riverside(database: AsyncSession, random: Random, now: datetime) 
         if member.display_name == NEW_MEMBER_NAME:
             continue
         if member.has_password:
-            figures = derive_figures(await seed_records(database, random, member, now), months)
+            figures = await seed_records(database, random, member, months, now)
         else:
             figures = {month: generate_figures(random, member.reporting_role) for month in months}
         if member.has_password or member.display_name == PAPER_NAMES[0]:
@@ -125,7 +131,7 @@ async def seed_hilltop(database: AsyncSession, random: Random, now: datetime) ->
         member_seed.first_report_month = month
     _, members = await insert_congregation(database, HILLTOP_CODE, seed, now)
     regular, secretary = find_member(members, Role.REGULAR), find_member(members, Role.SECRETARY)
-    figures = derive_figures(await seed_records(database, random, regular, now), [month])
+    figures = await seed_records(database, random, regular, [month], now)
     report = build_report(random, regular, secretary, month, figures[month], now)
     await insert_synced_rows(database, [report], now)
 

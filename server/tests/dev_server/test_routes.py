@@ -53,5 +53,27 @@ async def test_address_can_be_reused_in_another_congregation(dev_client):
     assert member["email"] == LOGIN["email"]
 
 
+async def pull_small_dataset(dev_client, client, seed):
+    dataset = (await dev_client.post("/dev/datasets", json={"size": "small", "seed": seed})).json()
+    token = (await client.post("/auth/login", json=dataset["member"])).json()["token"]
+    return (await client.get("/sync/pull", headers={"Authorization": f"Bearer {token}"})).json()
+
+
+async def test_dataset_login_owns_the_records(dev_client, anonymous_client):
+    page = await pull_small_dataset(dev_client, anonymous_client, seed=1)
+
+    assert [len(page[name]) for name in ("logEntries", "contacts", "visits")] == [42, 10, 42]
+
+
+@pytest.mark.parametrize(("second_seed", "is_equal"), [(1, True), (2, False)])
+async def test_seed_determines_the_dataset(dev_client, anonymous_client, second_seed, is_equal):
+    pages = [
+        await pull_small_dataset(dev_client, anonymous_client, seed) for seed in (1, second_seed)
+    ]
+
+    first_notes, second_notes = ([visit["note"] for visit in page["visits"]] for page in pages)
+    assert (first_notes == second_notes) is is_equal
+
+
 async def test_production_app_has_no_dev_routes(anonymous_client):
     assert (await anonymous_client.get("/dev/mail")).status_code == 404
