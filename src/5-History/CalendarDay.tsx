@@ -12,12 +12,14 @@ import { createThemedStyles, RADIUS, stateStyles, TOUCH_TARGET, type ColorName }
 export const DAY_GAP = 4;
 // Seven days share the width, so their text grows less than other text.
 const MAX_FONT_SCALE = 1.3;
+// In a narrow day, a figure with more characters than this drops its unit.
+const MAX_NARROW_LENGTH = 3;
 
 interface CalendarDayProps {
   date: CalendarDate;
   today: CalendarDate;
   entries: LogEntry[];
-  hasUnit: boolean;
+  isNarrow: boolean;
   onSelect?(date: CalendarDate): void;
 }
 
@@ -32,7 +34,7 @@ function getTextColor({ date, today, entries }: CalendarDayProps): ColorName {
 }
 
 export function CalendarDay(props: CalendarDayProps): ReactElement {
-  const { date, today, entries, hasUnit, onSelect } = props;
+  const { date, today, entries, isNarrow, onSelect } = props;
   const { t } = useTranslation('history');
   const { formatDate, formatDuration, formatHours, formatNumber } = useFormatters();
   const styles = useStyles();
@@ -81,7 +83,9 @@ export function CalendarDay(props: CalendarDayProps): ReactElement {
           adjustsFontSizeToFit
           maxFontSizeMultiplier={MAX_FONT_SCALE}
         >
-          {hasUnit ? formatHours(hours) : formatNumber(hours)}
+          {isNarrow && formatNumber(hours).length > MAX_NARROW_LENGTH
+            ? formatNumber(hours)
+            : formatHours(hours)}
         </AppText>
       )}
       {isActive && minutes === 0 && <Icon name="people" size={14} color={color} />}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -20,7 +20,10 @@ interface EntryRowProps {
   onEdit?(entry: LogEntry): void;
 }
 
-export function EntryRow({ entry, onEdit }: EntryRowProps): ReactElement {
+export const EntryRow = memo(function EntryRowContent({
+  entry,
+  onEdit,
+}: EntryRowProps): ReactElement {
   const { t } = useTranslation('history');
   const { formatDate, formatDuration } = useFormatters();
   const { fontScale } = useWindowDimensions();
@@ -65,7 +68,7 @@ export function EntryRow({ entry, onEdit }: EntryRowProps): ReactElement {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { alignItems: 'center' },

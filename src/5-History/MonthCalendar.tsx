@@ -9,7 +9,7 @@ import { CalendarDay, DAY_GAP } from './CalendarDay';
 import { listCalendarWeeks } from './listCalendarWeeks';
 
 // On a narrower screen, or with larger text, a day has no room for "3.25 h".
-const MIN_WIDTH_FOR_UNITS = 360;
+const NARROW_WIDTH = 360;
 
 interface MonthCalendarProps {
   month: Month;
@@ -46,7 +46,7 @@ export function MonthCalendar({
                 date={date}
                 today={today}
                 entries={entriesByDate.get(date) ?? []}
-                hasUnit={width / fontScale >= MIN_WIDTH_FOR_UNITS}
+                isNarrow={width / fontScale < NARROW_WIDTH}
                 onSelect={onSelect}
               />
             ) : (

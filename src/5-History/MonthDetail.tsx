@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../components/AddButton';
 import { Card } from '../components/Card';
@@ -43,10 +43,13 @@ export function MonthDetail({ summary, entries }: MonthDetailProps): ReactElemen
     navigation.navigate('LogEntry', { date });
   }
 
-  function editEntry(entry: LogEntry): void {
-    setSheetDate(null);
-    navigation.navigate('LogEntry', { entryId: entry.id });
-  }
+  const editEntry = useCallback(
+    (entry: LogEntry) => {
+      setSheetDate(null);
+      navigation.navigate('LogEntry', { entryId: entry.id });
+    },
+    [navigation],
+  );
 
   function openDate(date: CalendarDate): void {
     const [firstEntry, ...otherEntries] = entriesByDate.get(date) ?? [];
@@ -63,6 +66,7 @@ export function MonthDetail({ summary, entries }: MonthDetailProps): ReactElemen
     <>
       <SectionedList
         {...refreshProps}
+        initialItemCount={7}
         hasAddButton={canAddEntry}
         sections={[{ key: 'entries', title: t('entries.title'), data: entries }]}
         getItemKey={entry => entry.id}

@@ -33,6 +33,7 @@ export function MonthList({ input }: { input: SummaryInput }): ReactElement {
   return (
     <SectionedList
       {...refreshProps}
+      initialItemCount={7}
       sections={[...monthsByServiceYear].map(([startYear, data]) => ({
         key: String(startYear),
         title: t('serviceYear', { years: formatServiceYear(startYear) }),

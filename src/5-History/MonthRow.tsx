@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { ReportStateBadge } from '../components/ReportStateBadge';
@@ -9,7 +9,11 @@ import type { MonthSummary } from '../domain/monthSummary';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { getParticipationKey } from './getParticipationKey';
 
-export function MonthRow({ summary }: { summary: MonthSummary }): ReactElement {
+export const MonthRow = memo(function MonthRowContent({
+  summary,
+}: {
+  summary: MonthSummary;
+}): ReactElement {
   const { t } = useTranslation('history');
   const { formatHours, formatMonth } = useFormatters();
   const navigation = useNavigation();
@@ -30,4 +34,4 @@ export function MonthRow({ summary }: { summary: MonthSummary }): ReactElement {
       onPress={() => navigation.navigate('MonthDetail', { month })}
     />
   );
-}
+});

@@ -82,14 +82,14 @@ describe('on a phone in another time zone', () => {
   test('names the time zone of the congregation', async () => {
     await openMeetingsIn('Pacific/Auckland');
 
-    expect(await screen.findByText(/time zone \(New York\)/)).toBeOnTheScreen();
+    expect(await screen.findByText('Shown in New York time')).toBeOnTheScreen();
   });
 
   test('does not name the time zone if the phone shows the same time', async () => {
     await openMeetingsIn('America/Toronto');
     await screen.findByText('19:30');
 
-    expect(screen.queryByText(/time zone/)).toBeNull();
+    expect(screen.queryByText('Shown in New York time')).toBeNull();
   });
 });
 

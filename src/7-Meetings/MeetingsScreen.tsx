@@ -58,6 +58,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactEl
       <SectionedList
         {...refreshProps}
         layout="cards"
+        initialItemCount={7}
         hasAddButton={hasAddButton}
         sections={sections}
         getItemKey={talk => talk.id}

@@ -29,6 +29,8 @@ interface SectionedListProps<Item> extends ScrollOptions {
   /** Shown when no section has items. */
   empty?: ReactElement | null;
   footer?: ReactElement | null;
+  /** How many items the first frame renders. Lower it for tall items or a tall header. */
+  initialItemCount?: number;
   onEndReached?(): void;
 }
 
@@ -43,6 +45,7 @@ export function SectionedList<Item>({
   filters,
   empty,
   footer,
+  initialItemCount = 12,
   onEndReached,
   ...scrollOptions
 }: SectionedListProps<Item>): ReactElement {
@@ -52,7 +55,7 @@ export function SectionedList<Item>({
       {...scrollProps}
       sections={sections.filter(section => section.data.length > 0)}
       keyExtractor={getItemKey}
-      initialNumToRender={12}
+      initialNumToRender={initialItemCount}
       windowSize={7}
       stickySectionHeadersEnabled={false}
       onEndReached={onEndReached}
