@@ -166,6 +166,6 @@ describe('a publisher', () => {
     await pressControl('radio', 'Yes');
     await pressButton('Submit report');
 
-    expect(await screen.findByText(/Enter your hours/)).toBeOnTheScreen();
+    expect(await screen.findByText(/Enter the hours/)).toBeOnTheScreen();
   });
 });

@@ -2,6 +2,7 @@ import { buildCongregation } from '../../test/builders';
 import {
   countDaysLeft,
   getDeadlineDate,
+  getLatestOpenMonth,
   getNextDueMonth,
   isPastDeadline,
   isReportOpen,
@@ -42,4 +43,11 @@ test.each([
   ['2026-03-21', -1],
 ])("on %s February's report has %i days left", (date, expected) => {
   expect(countDaysLeft('2026-02', congregation, date)).toBe(expected);
+});
+
+test.each([
+  ['2026-03-30', '2026-02'],
+  ['2026-03-31', '2026-03'],
+])('on %s the latest open month is %s', (date, expected) => {
+  expect(getLatestOpenMonth(date)).toBe(expected);
 });

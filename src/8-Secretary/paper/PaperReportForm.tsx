@@ -108,6 +108,7 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
           <Button
             label={remainingCount > 0 ? t('paper.saveAndNext') : t('paper.save')}
             isBusy={isLoading}
+            isDisabled={report !== undefined && !isDirty}
             onPress={figuresForm.handleSubmit(saveReport)}
           />
         </>

@@ -35,11 +35,13 @@ export function AdminReports({ filter, onFilterChange }: AdminReportsProps): Rea
   const isOpen = useCongregationDate() >= openingDate;
   const missingMembers = overview && isOpen ? overview.missingMembers : [];
   const receivedReports = overview?.receivedReports ?? [];
+  const carriedReports = overview?.carriedReports ?? [];
+  const notOpenMessage = t('reports.notOpen', { date: formatDate(openingDate, 'dayMonth') });
   const { remindAction, reminderSheet } = useRemindAction(filter, missingMembers);
 
   const sections: ListSection<Item>[] = [
     { key: 'missing', title: t('reports.missing'), action: remindAction, data: missingMembers },
-    { key: 'carried', title: t('reports.carried'), data: overview?.carriedReports ?? [] },
+    { key: 'carried', title: t('reports.carried'), data: carriedReports },
     { key: 'received', title: t('reports.received'), data: receivedReports },
   ];
 
@@ -55,6 +57,18 @@ export function AdminReports({ filter, onFilterChange }: AdminReportsProps): Rea
       <MissingMemberRow member={item} onPress={() => startEntry(item)} />
     ) : (
       <ReportRow report={item} listMonth={filter.month} nextOpenMonth={overview?.nextOpenMonth} />
+    );
+  }
+
+  function renderEmptyState(): ReactElement {
+    return isOpen ? (
+      <EmptyState
+        icon="file-tray-outline"
+        title={t('reports.emptyTitle')}
+        message={t('reports.emptyMessage')}
+      />
+    ) : (
+      <EmptyState icon="calendar-outline" title={t('record.notOpen')} message={notOpenMessage} />
     );
   }
 
@@ -77,11 +91,8 @@ export function AdminReports({ filter, onFilterChange }: AdminReportsProps): Rea
               overview={isOpen ? overview : undefined}
               onMonthChange={month => onFilterChange({ ...filter, month })}
             />
-            {!isOpen && (
-              <Notice
-                icon="calendar-outline"
-                message={t('reports.notOpen', { date: formatDate(openingDate, 'dayMonth') })}
-              />
+            {!isOpen && carriedReports.length > 0 && (
+              <Notice icon="calendar-outline" message={notOpenMessage} />
             )}
             {receivedReports.length > 0 && missingMembers.length === 0 && (
               <Notice tone="success" message={t('reports.complete')} />
@@ -89,15 +100,7 @@ export function AdminReports({ filter, onFilterChange }: AdminReportsProps): Rea
             <QueryStatus query={query} />
           </>
         }
-        empty={
-          overview && isOpen ? (
-            <EmptyState
-              icon="file-tray-outline"
-              title={t('reports.emptyTitle')}
-              message={t('reports.emptyMessage')}
-            />
-          ) : null
-        }
+        empty={overview && renderEmptyState()}
       />
       {reminderSheet}
     </>

@@ -53,7 +53,7 @@ export function TotalsScreen({ route: { params: filter } }: ScreenProps<'Totals'
           />
         )
       }
-      footer={overview && !groupName && renderClosingButton(overview)}
+      footer={overview && !groupName && <ClosingAction overview={overview} />}
     >
       <ScreenScroll {...refreshProps}>
         <QueryStatus query={query} hasSummary rowCount={1} />
@@ -69,11 +69,18 @@ export function TotalsScreen({ route: { params: filter } }: ScreenProps<'Totals'
   );
 }
 
-function renderClosingButton(overview: Overview): ReactElement | null {
+function ClosingAction({ overview }: { overview: Overview }): ReactElement {
+  const { t } = useTranslation('secretary');
   if (!overview.closure) {
     return <CloseMonthButton overview={overview} />;
   }
-  return overview.closure.canReopen ? <ReopenMonthButton month={overview.month} /> : null;
+  return overview.closure.canReopen ? (
+    <ReopenMonthButton month={overview.month} />
+  ) : (
+    <AppText variant="secondary" color="textMuted" isCentered>
+      {t('totals.reopen.latestOnly')}
+    </AppText>
+  );
 }
 
 function TotalsSummary({ overview }: { overview: Overview }): ReactElement {
