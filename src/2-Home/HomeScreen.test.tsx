@@ -62,9 +62,7 @@ describe('the goal', () => {
       logEntries: [buildLogEntry({ date: '2026-04-01', minutes: 8 * 60 })],
     });
 
-    expect(
-      await screen.findByText('1 h 30 min a day for 28 days gets you there'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('1 h 30 min a day gets you there')).toBeOnTheScreen();
   });
 
   test('is celebrated when it is reached', async () => {

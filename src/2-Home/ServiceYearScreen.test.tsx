@@ -28,7 +28,7 @@ test('typed-in hours lower the monthly average that is still needed', async () =
 
   await enterPriorHours('September', '100');
 
-  expect(await screen.findByText('100 h a month for 5 months gets you there')).toBeOnTheScreen();
+  expect(await screen.findByText('100 h a month gets you there')).toBeOnTheScreen();
 });
 
 test('typed-in hours sync without becoming a report', async () => {

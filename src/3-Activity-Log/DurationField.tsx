@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
@@ -17,6 +17,8 @@ import { DurationPartInput } from './DurationPartInput';
 import { toDuration, toMinutes, type LogEntryValues } from './logEntryValues';
 
 const PRESET_MINUTES = [30, 60, 120, 180, 240];
+// In a narrower window the last preset would wrap onto a line of its own.
+const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 
 interface DurationFieldProps {
   control: Control<LogEntryValues>;
@@ -34,6 +36,8 @@ export function DurationField({
   const { t } = useTranslation(['log', 'common']);
   const { formatDate, formatDuration } = useFormatters();
   const today = useToday();
+  const { width } = useWindowDimensions();
+  const presets = width < MIN_WIDTH_FOR_ALL_PRESETS ? PRESET_MINUTES.slice(0, -1) : PRESET_MINUTES;
   const date = useWatch({ control, name: 'date' });
   const { field, fieldState } = useController({
     control,
@@ -89,7 +93,7 @@ export function DurationField({
       <ChoiceChips
         label={t('duration.presets')}
         layout="fill"
-        options={PRESET_MINUTES.map(minutes => ({
+        options={presets.map(minutes => ({
           value: minutes,
           label: formatDuration(minutes),
         }))}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -10,16 +11,19 @@ import type { SummaryInput } from '../domain/monthSummary';
 import { getGoalRatio } from '../domain/pace';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { SPACING } from '../theme';
+import { toMinutes, type LogEntryValues } from './logEntryValues';
 
 interface MonthPreviewProps {
+  control: Control<LogEntryValues>;
   input: SummaryInput;
-  entry: EntryTime;
   storedEntry: EntryTime | null;
 }
 
-export function MonthPreview({ input, entry, storedEntry }: MonthPreviewProps): ReactElement {
+export function MonthPreview({ control, input, storedEntry }: MonthPreviewProps): ReactElement {
   const { t } = useTranslation('log');
   const { formatHours, formatMonth, formatNumber } = useFormatters();
+  const [date, duration, isCredit] = useWatch({ control, name: ['date', 'duration', 'isCredit'] });
+  const entry = { date, minutes: toMinutes(duration), isCredit };
   const { month, totalMinutes, goalHours } = previewMonthTotal(input, entry, storedEntry);
   const hours = totalMinutes / MINUTES_PER_HOUR;
   const label = capitalize(t('preview.label', { month: formatMonth(month) }));

@@ -1,5 +1,10 @@
 import { getMonthOfDate } from './calendar';
-import { EMPTY_TOTALS, summarizeMonth, type MonthSummary, type SummaryInput } from './monthSummary';
+import {
+  EMPTY_ENTRY_TOTALS,
+  summarizeMonth,
+  type MonthSummary,
+  type SummaryInput,
+} from './monthSummary';
 import type { LogEntry } from './records';
 
 export type EntryTime = Pick<LogEntry, 'date' | 'minutes' | 'isCredit'>;
@@ -21,7 +26,8 @@ function addEntryTime(input: SummaryInput, { date, minutes, isCredit }: EntryTim
     return input;
   }
   const month = getMonthOfDate(date);
-  const totals = input.entryTotals.find(candidate => candidate.month === month) ?? EMPTY_TOTALS;
+  const totals =
+    input.entryTotals.find(candidate => candidate.month === month) ?? EMPTY_ENTRY_TOTALS;
   const otherTotals = input.entryTotals.filter(candidate => candidate.month !== month);
   const changedTotals = { ...totals, month, loggedMinutes: totals.loggedMinutes + minutes };
   return { ...input, entryTotals: [...otherTotals, changedTotals] };

@@ -81,20 +81,21 @@ export interface MonthSummary extends EntryTotals, VisitTotals, MonthRole {
 }
 
 interface SingleMonthRecords {
-  totals: EntryTotals & VisitTotals;
+  month: Month;
+  entryTotals: Omit<EntryTotals, 'month'>;
+  visitTotals: Omit<VisitTotals, 'month'>;
   report: Stored<Report> | null;
   setting: MonthSetting | null;
 }
 
-export const EMPTY_TOTALS = {
+export const EMPTY_ENTRY_TOTALS = {
   loggedMinutes: 0,
   creditMinutes: 0,
   returnVisits: 0,
   activeDayCount: 0,
   entryCount: 0,
-  visitCount: 0,
-  studyCount: 0,
 };
+const EMPTY_VISIT_TOTALS = { visitCount: 0, studyCount: 0 };
 
 /** A refused report never reached the secretary, so its month still needs one. */
 export function isSubmitted(report: Stored<Report> | null): report is SubmittedReport {
@@ -113,13 +114,19 @@ export function summarizeMonths(input: SummaryInput, range?: MonthRange): MonthS
   // The carry depends on every earlier month, including those before `range`.
   const startMonth = firstMonth < history.firstMonth ? firstMonth : history.firstMonth;
   const summaries: MonthSummary[] = [];
-  let carry = 0;
+  let carriedIn = 0;
   for (const month of listMonths(startMonth, lastMonth)) {
-    const { summary, nextCarry } = createSummary(input, getRecords(month), carry);
-    summaries.push(summary);
-    carry = nextCarry;
+    const records = getRecords(month);
+    const carriedOut = getCarry(
+      records.entryTotals.loggedMinutes + carriedIn,
+      getReportedHours(records),
+    );
+    if (month >= firstMonth) {
+      summaries.push(createSummary(input, records, carriedIn, carriedOut));
+    }
+    carriedIn = carriedOut;
   }
-  return summaries.filter(summary => summary.month >= firstMonth);
+  return summaries;
 }
 
 export function summarizeMonth(input: SummaryInput, month: Month): MonthSummary {
@@ -167,7 +174,9 @@ function indexByMonth(records: MonthRecords): (month: Month) => SingleMonthRecor
   const reports = createMonthMap(records.reports);
   const settings = createMonthMap(records.monthSettings);
   return month => ({
-    totals: { month, ...EMPTY_TOTALS, ...entryTotals.get(month), ...visitTotals.get(month) },
+    month,
+    entryTotals: entryTotals.get(month) ?? EMPTY_ENTRY_TOTALS,
+    visitTotals: visitTotals.get(month) ?? EMPTY_VISIT_TOTALS,
     report: reports.get(month) ?? null,
     setting: settings.get(month) ?? null,
   });
@@ -177,53 +186,55 @@ function createMonthMap<Item extends { month: Month }>(items: Item[]): Map<Month
   return new Map(items.map(item => [item.month, item]));
 }
 
+/** Typed-in hours replace the month's log, as hours that the secretary entered do. */
+function getReportedHours({ report, setting }: SingleMonthRecords): ReportedHours | null {
+  if (isSubmitted(report)) {
+    return report;
+  }
+  return setting?.priorHours ? { hours: setting.priorHours, prefilledHours: null } : null;
+}
+
+/** `carriedIn` and `carriedOut` are signed minute counts. */
 function createSummary(
   input: SummaryInput,
-  { totals, report, setting }: SingleMonthRecords,
-  carry: number,
-): { summary: MonthSummary; nextCarry: number } {
-  const { month, loggedMinutes } = totals;
+  records: SingleMonthRecords,
+  carriedIn: number,
+  carriedOut: number,
+): MonthSummary {
+  const { month, entryTotals, visitTotals, report, setting } = records;
   const submittedReport = isSubmitted(report) ? report : null;
-  const priorHours = setting?.priorHours ?? null;
-  // Typed-in hours replace the month's log, as hours that the secretary entered do.
-  const reportedHours =
-    submittedReport ?? (priorHours === null ? null : { hours: priorHours, prefilledHours: null });
-
-  const balanceMinutes = loggedMinutes + carry;
-  const totalMinutes = Math.max(balanceMinutes, 0);
-  const nextCarry = getCarry(balanceMinutes, reportedHours);
-
-  const summary: MonthSummary = {
-    ...totals,
+  const totalMinutes = Math.max(entryTotals.loggedMinutes + carriedIn, 0);
+  return {
+    month,
+    ...entryTotals,
+    ...visitTotals,
     ...getMonthRole(input.member, month, setting, submittedReport),
     totalMinutes,
-    carriedInMinutes: Math.max(carry, 0),
-    carriedOutMinutes: Math.max(nextCarry, 0),
-    deductedMinutes: Math.max(loggedMinutes - totalMinutes, 0),
-    prefilledHours: getPrefilledHours(balanceMinutes),
-    countedMinutes: getCountedMinutes(totals, totalMinutes, reportedHours, input.today),
-    priorHours,
+    carriedInMinutes: Math.max(carriedIn, 0),
+    carriedOutMinutes: Math.max(carriedOut, 0),
+    deductedMinutes: Math.max(entryTotals.loggedMinutes - totalMinutes, 0),
+    prefilledHours: getPrefilledHours(totalMinutes),
+    countedMinutes: getCountedMinutes(records, totalMinutes, getMonthOfDate(input.today)),
+    priorHours: setting?.priorHours || null,
     submittedReport,
     draftReport: submittedReport ? null : report,
     reportState: submittedReport?.status ?? getUnsubmittedState(input, month),
     deadlineDate: getDeadlineDate(month, input.congregation),
     daysLeft: countDaysLeft(month, input.congregation, input.congregationDate),
   };
-  return { summary, nextCarry };
 }
 
 function getCountedMinutes(
-  { month, loggedMinutes }: EntryTotals,
+  records: SingleMonthRecords,
   totalMinutes: number,
-  reportedHours: ReportedHours | null,
-  today: CalendarDate,
+  currentMonth: Month,
 ): number {
-  const currentMonth = getMonthOfDate(today);
-  if (reportedHours || month < currentMonth) {
+  const reportedHours = getReportedHours(records);
+  if (reportedHours || records.month < currentMonth) {
     return (reportedHours?.hours ?? getPrefilledHours(totalMinutes)) * MINUTES_PER_HOUR;
   }
   // The current month's total already includes what it would carry into a later month.
-  return month === currentMonth ? totalMinutes : loggedMinutes;
+  return records.month === currentMonth ? totalMinutes : records.entryTotals.loggedMinutes;
 }
 
 function getUnsubmittedState(input: SummaryInput, month: Month): ReportState {

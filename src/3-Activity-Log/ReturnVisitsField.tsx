@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Stepper } from '../components/Stepper';
+import { FieldRow } from '../components/form/FieldRow';
+import { countUnloggedVisits, type DayTotals } from '../domain/logEntries';
+import type { LogEntryValues } from './logEntryValues';
+
+interface ReturnVisitsFieldProps {
+  control: Control<LogEntryValues>;
+  dayTotals: DayTotals;
+  isToday: boolean;
+}
+
+export function ReturnVisitsField({
+  control,
+  dayTotals,
+  isToday,
+}: ReturnVisitsFieldProps): ReactElement {
+  const { t } = useTranslation('log');
+  const { field } = useController({ control, name: 'returnVisits', rules: { deps: 'duration' } });
+  const count = dayTotals.visitCount;
+  const hint = isToday ? t('visitsToday', { count }) : t('visitsThatDay', { count });
+  return (
+    <FieldRow label={t('returnVisits')} hint={count > 0 ? hint : undefined}>
+      <Stepper
+        label={t('returnVisits')}
+        value={field.value ?? countUnloggedVisits(dayTotals)}
+        onChange={field.onChange}
+      />
+    </FieldRow>
+  );
+}
