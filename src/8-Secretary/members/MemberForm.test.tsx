@@ -116,6 +116,18 @@ test('applies a new role and its goal from the chosen month', async () => {
   ]);
 });
 
+test('keeps the month of a planned change when its goal is edited', async () => {
+  const roleHistory = [
+    ...ben.roleHistory,
+    { fromMonth: '2026-09', reportingRole: 'regular' as const, monthlyGoalHours: 50 },
+  ];
+  await startEditing(/Ben/, buildAdminMember({ displayName: 'Ben', role: 'regular', roleHistory }));
+
+  await typeInto('Monthly goal', '40');
+
+  expect(screen.getByLabelText('Change applies from: September 2026')).toBeOnTheScreen();
+});
+
 test('keeps the reporting role and goal of a regular who becomes secretary', async () => {
   const regular = buildAdminMember({
     id: ben.id,

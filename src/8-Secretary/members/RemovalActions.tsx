@@ -77,6 +77,7 @@ export function RemovalActions({ member, isSelf }: RemovalActionsProps): ReactEl
         title={t('removal.title', { name })}
         message={isSelf ? t('removal.selfMessage') : t('removal.message')}
         confirmLabel={t('removal.confirm')}
+        cancelLabel={t('removal.cancel')}
         isBusy={removal.isLoading}
         errorMessage={removal.error && getErrorMessage(removal.error)}
         onConfirm={confirmRemoval}
@@ -89,6 +90,7 @@ export function RemovalActions({ member, isSelf }: RemovalActionsProps): ReactEl
         title={t('deletion.title', { name })}
         message={t('deletion.message')}
         confirmLabel={t('deletion.confirm')}
+        cancelLabel={t('deletion.cancel')}
         isBusy={deletion.isLoading}
         errorMessage={deletion.error && getErrorMessage(deletion.error)}
         onConfirm={confirmDeletion}

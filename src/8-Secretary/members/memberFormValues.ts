@@ -19,13 +19,15 @@ export function getInitialValues(
   currentMonth: Month,
   nextDueMonth: Month,
 ): MemberFormValues {
+  // The form shows the last period, so editing a planned change must not bring it forward.
+  const lastChangeMonth = member?.roleHistory.slice(1).at(-1)?.fromMonth ?? currentMonth;
   return {
     displayName: member?.displayName ?? '',
     email: member?.email ?? '',
     role: member?.role ?? 'publisher',
     reportingRole: member?.reportingRole ?? 'publisher',
     goalHours: member?.monthlyGoalHours ?? 0,
-    fromMonth: currentMonth,
+    fromMonth: lastChangeMonth > currentMonth ? lastChangeMonth : currentMonth,
     firstReportMonth: member?.firstReportMonth ?? nextDueMonth,
     groupName: member?.groupName ?? '',
   };
