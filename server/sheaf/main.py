@@ -9,6 +9,7 @@ from fastapi import FastAPI
 from sheaf.app import create_app
 from sheaf.clock import SystemClock
 from sheaf.config import ProductionSettings, load_settings
+from sheaf.logs import LOG_CONFIG
 from sheaf.mail.smtp import SmtpMailer
 
 MAX_SOCKET_MESSAGE_BYTES = 4096
@@ -37,8 +38,7 @@ def run_server(
         host=host,
         port=port,
         workers=workers,
-        # At level info, Uvicorn logs the IP address of every request and socket.
-        log_level="warning",
+        log_config=LOG_CONFIG,
         access_log=False,
         ws_max_size=MAX_SOCKET_MESSAGE_BYTES,
         # The messages are a few dozen bytes, and a compressor for each socket costs memory.
