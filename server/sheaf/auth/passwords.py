@@ -7,7 +7,7 @@ from passlib.context import CryptContext
 
 _crypt_context = CryptContext(schemes=["argon2"])
 # Each hash allocates 64 MB, so the thread count bounds a worker's memory.
-_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="argon2")
+_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="argon2")
 
 
 async def hash_password(password: str) -> str:

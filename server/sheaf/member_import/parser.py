@@ -33,6 +33,10 @@ from sheaf.schemas import MAX_NAME_LENGTH, normalize_email
 DELIMITERS = ("\t", ";", ",")
 MAX_HEADER_ROW_NUMBER = 50
 MAX_COLUMN_COUNT = 500
+# Counts empty rows too, of which a file within the body limit can hold two million.
+MAX_ROW_NUMBER = 10 * MAX_MEMBERS
+# Unicode normalization takes quadratic time. A cell that is cut to this length is still too long.
+MAX_CELL_LENGTH = 3 * MAX_NAME_LENGTH
 INVISIBLE_CHARACTERS = re.compile(r"[\x00-\x08\x0e-\x1b\x7f\u200b\u2060\ufeff]")
 FORMATTED_NUMBER = re.compile(r"\d{1,3}([.,]\d+)?([eE]\+?0?\d)?")
 NAME_HEADERS = {header for field in NAME_FIELDS for header in HEADERS_BY_FIELD[field]}
@@ -65,10 +69,14 @@ def parse_member_file(content: bytes) -> MemberFile:
         elif not is_label_row(cells, header):
             rows.append(parse_row(row_number, cells, header))
         if len(rows) > MAX_MEMBERS:
-            raise BadRequestError(
-                ErrorCode.IMPORT_TOO_MANY_ROWS, f"The file has more than {MAX_MEMBERS} rows."
-            )
+            raise build_row_count_error()
     return MemberFile(header.columns, rows)
+
+
+def build_row_count_error() -> BadRequestError:
+    return BadRequestError(
+        ErrorCode.IMPORT_TOO_MANY_ROWS, f"The file has more than {MAX_MEMBERS} rows."
+    )
 
 
 def decode_text(content: bytes) -> str:
@@ -88,6 +96,8 @@ def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str] | None
     row_number = 0
     while True:
         row_number += 1
+        if row_number > MAX_ROW_NUMBER:
+            raise build_row_count_error()
         try:
             cells = next(reader)
         except StopIteration:
@@ -100,7 +110,8 @@ def read_rows(text: str, delimiter: str) -> Iterator[tuple[int, list[str] | None
 
 
 def clean_cell(cell: str) -> str:
-    return " ".join(unicodedata.normalize("NFC", INVISIBLE_CHARACTERS.sub("", cell)).split())
+    visible_text = " ".join(INVISIBLE_CHARACTERS.sub("", cell).split())
+    return unicodedata.normalize("NFC", visible_text[:MAX_CELL_LENGTH])
 
 
 def find_header(text: str) -> Header:

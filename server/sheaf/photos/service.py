@@ -12,7 +12,7 @@ from sheaf.errors import ErrorCode, FieldError, InvalidFieldsError, NotFoundErro
 from sheaf.notifications.changes import ChangeScope, publish_change
 from sheaf.photos.images import InvalidImageError, reencode_image
 
-# A decoded 40-megapixel image takes 160 MB, so a worker decodes one at a time.
+# Decoding a 40-megapixel image takes up to 250 MB, so a worker decodes one at a time.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
@@ -27,6 +27,8 @@ async def convert_upload(file: BinaryIO) -> bytes:
 async def save_photo(
     database: AsyncSession, member: models.Member, photo_id: UUID, file: BinaryIO
 ) -> None:
+    # Returns the connection to the pool, which uploads waiting for the executor would exhaust.
+    await database.commit()
     content = await convert_upload(file)
     # The row lock makes a concurrent push that drops this photo wait, and then delete it.
     contact_id = await database.scalar(
