@@ -13,6 +13,7 @@ from sheaf.account.router import router as account_router
 from sheaf.admin_reports.router import router as admin_reports_router
 from sheaf.auth.link_page import router as link_page_router
 from sheaf.auth.router import router as auth_router
+from sheaf.cache_control import NoStoreMiddleware
 from sheaf.clock import Clock
 from sheaf.config import Settings
 from sheaf.congregations.router import router as congregations_router
@@ -21,6 +22,7 @@ from sheaf.deletion.router import router as deletion_router
 from sheaf.error_handlers import COMMON_ERROR_RESPONSES, register_error_handlers
 from sheaf.health import router as health_router
 from sheaf.jobs import run_scheduler
+from sheaf.limits import DEFAULT_MAX_BODY_BYTES
 from sheaf.live.listener import run_listener
 from sheaf.live.router import router as live_router
 from sheaf.live.schemas import build_message_components
@@ -32,8 +34,6 @@ from sheaf.photos.router import router as photos_router
 from sheaf.reports.router import router as reports_router
 from sheaf.sync.router import router as sync_router
 from sheaf.talks.router import router as talks_router
-
-MAX_BODY_BYTES = 2 * 1024 * 1024
 
 ROUTERS = (
     account_router,
@@ -90,7 +90,8 @@ def create_app(settings: Settings, clock: Clock, mailer: Mailer) -> FastAPI:
     )
     app.state.context = create_context(settings, clock, mailer)
     register_error_handlers(app)
+    app.add_middleware(NoStoreMiddleware)
     app.add_middleware(GZipMiddleware, minimum_size=1400, compresslevel=3)
     for router in ROUTERS:
-        app.include_router(router, max_body_size=MAX_BODY_BYTES)
+        app.include_router(router, max_body_size=DEFAULT_MAX_BODY_BYTES)
     return app

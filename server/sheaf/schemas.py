@@ -88,7 +88,10 @@ AddressText = Annotated[str, StringConstraints(max_length=500, pattern=NO_NUL_PA
 LongText = Annotated[str, StringConstraints(max_length=2000, pattern=NO_NUL_PATTERN)]
 
 EmailAddress = Annotated[
-    str, StringConstraints(strip_whitespace=True, max_length=254), AfterValidator(normalize_email)
+    str,
+    StringConstraints(strip_whitespace=True, max_length=254),
+    AfterValidator(normalize_email),
+    Field(json_schema_extra={"format": "email"}),
 ]
 Password = Annotated[str, StringConstraints(min_length=1, max_length=256, pattern=NO_NUL_PATTERN)]
 CongregationCode = Annotated[

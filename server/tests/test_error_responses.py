@@ -1,7 +1,7 @@
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-from sheaf.app import MAX_BODY_BYTES
+from sheaf.limits import MAX_BATCH_BODY_BYTES
 from tests.payloads import build_contact, build_entries
 
 JSON_HEADERS = {"Content-Type": "application/json"}
@@ -45,7 +45,7 @@ async def test_malformed_body_is_refused(member_client, content, expected_error)
 
 
 async def test_body_over_the_limit_is_refused(anonymous_client):
-    response = await anonymous_client.post("/sync/push", content=bytes(MAX_BODY_BYTES + 1))
+    response = await anonymous_client.post("/sync/push", content=bytes(MAX_BATCH_BODY_BYTES + 1))
 
     assert get_error(response) == (413, "payload_too_large")
 
@@ -53,7 +53,7 @@ async def test_body_over_the_limit_is_refused(anonymous_client):
 async def test_chunked_body_over_the_limit_is_refused(anonymous_client):
     async def generate_chunks():
         for _ in range(3):
-            yield bytes(MAX_BODY_BYTES // 2)
+            yield bytes(MAX_BATCH_BODY_BYTES // 2)
 
     response = await anonymous_client.post("/sync/push", content=generate_chunks())
 

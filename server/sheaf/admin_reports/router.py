@@ -33,8 +33,7 @@ router = APIRouter(
 
 
 def create_csv_response(content: bytes) -> Response:
-    # A phone's HTTP cache is not encrypted.
-    return Response(content, media_type=CSV_MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type=CSV_MEDIA_TYPE)
 
 
 @router.get("/reports")

@@ -20,5 +20,5 @@ async def get_link_page(language: Language = Language.EN) -> HTMLResponse:
     )
     return HTMLResponse(
         render_template("link_page.html", language, nonce=nonce),
-        headers={"Content-Security-Policy": policy, "Cache-Control": "no-store"},
+        headers={"Content-Security-Policy": policy},
     )

@@ -5,6 +5,7 @@ from fastapi import APIRouter, BackgroundTasks, Depends, UploadFile
 from sheaf.auth.dependencies import AUTH_ERROR_RESPONSES, CurrentSecretary
 from sheaf.dependencies import Context, Database
 from sheaf.errors import BadRequestError, ConflictError, describe_errors
+from sheaf.limits import MAX_BATCH_BODY_BYTES
 from sheaf.mail.delivery import finish_deliveries
 from sheaf.member_import import service
 from sheaf.member_import.parser import MemberFile, parse_member_file
@@ -14,6 +15,7 @@ from sheaf.members.invitations import can_invite_member, start_invitations
 router = APIRouter(
     prefix="/admin/member-imports",
     tags=["member import"],
+    max_body_size=MAX_BATCH_BODY_BYTES,
     responses=AUTH_ERROR_RESPONSES | describe_errors(BadRequestError, ConflictError),
 )
 

@@ -5,15 +5,15 @@ from fastapi import APIRouter, Form, Response, UploadFile, status
 
 from sheaf.auth.dependencies import AUTH_ERROR_RESPONSES, CurrentMember
 from sheaf.dependencies import Database
+from sheaf.limits import MAX_PHOTO_BODY_BYTES
 from sheaf.photos import service
 
-MAX_UPLOAD_BYTES = 10 * 1024 * 1024
 MEDIA_TYPE = "image/jpeg"
 
 router = APIRouter(prefix="/photos", tags=["photos"], responses=AUTH_ERROR_RESPONSES)
 
 
-@router.post("", status_code=status.HTTP_204_NO_CONTENT, max_body_size=MAX_UPLOAD_BYTES)
+@router.post("", status_code=status.HTTP_204_NO_CONTENT, max_body_size=MAX_PHOTO_BODY_BYTES)
 async def upload_photo(
     id: Annotated[UUID, Form()], file: UploadFile, member: CurrentMember, database: Database
 ) -> None:
@@ -25,5 +25,4 @@ async def upload_photo(
 async def download_photo(id: UUID, member: CurrentMember, database: Database) -> Response:
     """Return one of the caller's photos."""
     content = await service.load_photo(database, member.id, id)
-    # A phone's HTTP cache is not encrypted.
-    return Response(content, media_type=MEDIA_TYPE, headers={"Cache-Control": "no-store"})
+    return Response(content, media_type=MEDIA_TYPE)

@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query
 
 from sheaf.auth.dependencies import AUTH_ERROR_RESPONSES, CurrentMember
 from sheaf.dependencies import Database, Now
+from sheaf.limits import MAX_BATCH_BODY_BYTES
 from sheaf.sync.pull import load_page
 from sheaf.sync.push import apply_push
 from sheaf.sync.schemas import PullResponse, PushRequest, PushResponse
@@ -13,7 +14,7 @@ MAX_SAFE_INTEGER = 2**53 - 1
 router = APIRouter(prefix="/sync", tags=["sync"], responses=AUTH_ERROR_RESPONSES)
 
 
-@router.post("/push")
+@router.post("/push", max_body_size=MAX_BATCH_BODY_BYTES)
 async def push_records(
     request: PushRequest, member: CurrentMember, database: Database, now: Now
 ) -> PushResponse:
