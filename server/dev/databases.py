@@ -25,16 +25,20 @@ async def execute_maintenance_statement(database_url: str, statement: str) -> No
         await connection.close()
 
 
+async def create_database(database_url: str) -> None:
+    name = quote_database_name(database_url)
+    await execute_maintenance_statement(
+        database_url, f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
+    )
+
+
 async def prepare_database(database_url: str) -> None:
     """Create the database if it is missing, and migrate it to the latest revision."""
     try:
         connection = await asyncpg.connect(database_url)
         await connection.close()
     except asyncpg.InvalidCatalogNameError:
-        name = quote_database_name(database_url)
-        await execute_maintenance_statement(
-            database_url, f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
-        )
+        await create_database(database_url)
     # migrations/env.py starts an event loop of its own.
     await asyncio.to_thread(upgrade_database, database_url)
 

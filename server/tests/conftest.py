@@ -1,25 +1,36 @@
 """Each test starts with empty tables, an empty mailbox and the clock at START_TIME."""
 
+import asyncio
 import os
+import socket
 from contextlib import AsyncExitStack
 from datetime import UTC, datetime
 from uuid import uuid4
 
 import pytest
+import uvicorn
 from httpx import ASGITransport, AsyncClient
 from sqlalchemy import event
 
-from dev.databases import drop_database, prepare_database, replace_database_name
+from dev.databases import create_database, drop_database, prepare_database, replace_database_name
 from dev.fakes import FakeClock, FakeMailer
 from dev.settings import DEFAULT_DATABASE_URL, create_dev_settings
 from sheaf import models
 from sheaf.app import create_app
 from sheaf.domain.enums import Role
+from sheaf.live.listener import run_listener
 from tests.factories import Factory
 
 # March's report is open, and is due on 20 April in America/New_York.
 START_TIME = datetime(2026, 4, 10, 12, tzinfo=UTC)
 PUBLIC_URL = "https://sheaf.example.org"
+
+
+def pytest_terminal_summary(terminalreporter):
+    """Print the figures that the soak tests recorded."""
+    for report in terminalreporter.getreports("passed"):
+        if "soak" in report.keywords and report.user_properties:
+            terminalreporter.write_line(f"{report.head_line}: {dict(report.user_properties)}")
 
 
 @pytest.fixture(scope="session")
@@ -28,6 +39,15 @@ async def database_url():
     server_url = os.environ.get("DATABASE_URL", DEFAULT_DATABASE_URL)
     url = replace_database_name(server_url, f"sheaf_test_{uuid4().hex}")
     await prepare_database(url)
+    yield url
+    await drop_database(url)
+
+
+@pytest.fixture
+async def empty_database_url(database_url):
+    """A second database, without tables."""
+    url = replace_database_name(database_url, f"sheaf_test_{uuid4().hex}")
+    await create_database(url)
     yield url
     await drop_database(url)
 
@@ -104,6 +124,18 @@ async def create_client(app, factory):
             return await stack.enter_async_context(client)
 
         yield create_client
+
+
+@pytest.fixture
+async def server_port(app, context):
+    """Serves the app in this process, with its listener but without its scheduler."""
+    server = uvicorn.Server(uvicorn.Config(app, lifespan="off", log_config=None))
+    with socket.create_server(("127.0.0.1", 0)) as server_socket:
+        async with run_listener(context.settings.database_url, context.hub):
+            task = asyncio.create_task(server.serve([server_socket]))
+            yield server_socket.getsockname()[1]
+            server.should_exit = True
+            await task
 
 
 @pytest.fixture

@@ -1,37 +1,41 @@
 """Runs the installed `sheaf-server` and `sheaf-admin` commands as real processes."""
 
-import asyncio
-import base64
-import secrets
 import subprocess
-import sys
-from contextlib import AsyncExitStack, suppress
-from pathlib import Path
+from contextlib import AsyncExitStack
 
 import pytest
-from httpx import AsyncClient, TransportError
 
-from tests.smtp_server import find_free_port, run_smtp_server
-
-SCRIPTS_DIRECTORY = Path(sys.executable).parent
-PROCESS_TIMEOUT_SECONDS = 90
+from tests.production.processes import (
+    PROCESS_TIMEOUT_SECONDS,
+    SCRIPTS_DIRECTORY,
+    ServerProcess,
+    build_environment,
+)
+from tests.smtp_server import run_smtp_server
 
 
 @pytest.fixture
-def inbox(tmp_path):
-    with run_smtp_server(tmp_path) as inbox:
+def context(context):
+    """The processes use the system clock, so the sessions that a test creates must too."""
+    context.clock.set_time(None)
+    return context
+
+
+@pytest.fixture(scope="module")
+def shared_inbox(tmp_path_factory):
+    with run_smtp_server(tmp_path_factory.mktemp("smtp")) as inbox:
         yield inbox
 
 
 @pytest.fixture
+def inbox(shared_inbox):
+    shared_inbox.messages.clear()
+    return shared_inbox
+
+
+@pytest.fixture
 def environment(inbox, context):
-    """The processes share the test database and token secret, unless a test overrides them."""
-    return inbox.environment | {
-        "DATABASE_URL": context.settings.database_url,
-        "PUBLIC_URL": context.settings.public_url,
-        "TOKEN_SECRET": context.settings.token_secret.get_secret_value(),
-        "ENCRYPTION_KEYS": base64.b64encode(secrets.token_bytes(32)).decode(),
-    }
+    return build_environment(context.settings, inbox)
 
 
 @pytest.fixture
@@ -53,33 +57,33 @@ def log_path(tmp_path):
     return tmp_path / "server.log"
 
 
-async def wait_until_healthy(client):
-    async with asyncio.timeout(PROCESS_TIMEOUT_SECONDS):
-        while True:
-            with suppress(TransportError):
-                return (await client.get("/health")).raise_for_status()
-            await asyncio.sleep(0.1)
-
-
 @pytest.fixture
 async def start_server(environment, log_path):
-    """Returns a function that starts a server process and returns an HTTP client for it."""
+    """Returns a function that starts a server with `environment` and returns a client for it."""
     async with AsyncExitStack() as stack:
 
         async def start_server():
-            port = find_free_port()
-            process = await asyncio.create_subprocess_exec(
-                SCRIPTS_DIRECTORY / "sheaf-server",
-                env=environment | {"PORT": str(port)},
-                stdout=stack.enter_context(log_path.open("a")),
-                stderr=subprocess.STDOUT,
-            )
-            stack.push_async_callback(process.wait)
-            stack.callback(process.terminate)
-            client = await stack.enter_async_context(
-                AsyncClient(base_url=f"http://127.0.0.1:{port}", trust_env=False, timeout=30)
-            )
-            await wait_until_healthy(client)
-            return client
+            server = await stack.enter_async_context(ServerProcess(environment, log_path))
+            return await stack.enter_async_context(server.create_client())
 
         yield start_server
+
+
+@pytest.fixture(scope="module")
+async def server(settings, shared_inbox, tmp_path_factory):
+    """A server process that the tests of one module share."""
+    log_path = tmp_path_factory.mktemp("server") / "server.log"
+    async with ServerProcess(build_environment(settings, shared_inbox), log_path) as server:
+        yield server
+
+
+@pytest.fixture
+async def create_client(server, factory):
+    """Connects `anonymous_client`, `member_client` and `secretary_client` to `server`."""
+    async with AsyncExitStack() as stack:
+
+        async def create_client(member=None):
+            token = member and await factory.create_token(member)
+            return await stack.enter_async_context(server.create_client(token))
+
+        yield create_client

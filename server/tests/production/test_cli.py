@@ -1,4 +1,5 @@
 import base64
+import secrets
 
 import pytest
 from sqlalchemy import select
@@ -6,6 +7,7 @@ from sqlalchemy import select
 from sheaf import models
 from sheaf.congregations.service import generate_code
 
+NEW_KEY = base64.b64encode(secrets.token_bytes(32)).decode()
 SECRETARY_OPTIONS = ("--secretary-name=David Whitlock", "--secretary-email=david@example.org")
 
 
@@ -74,18 +76,18 @@ def test_set_secretary_refuses_an_unknown_code(set_secretary):
     assert "No congregation has code NOCODE" in set_secretary("NOCODE").stderr
 
 
-async def test_rotate_keys_reports_the_row_count(
-    run_command, environment, settings, factory, member
-):
+async def test_rotate_keys_reports_the_row_count(run_command, environment, factory, member):
     await factory.create_contact(member)
-    [old_key] = settings.encryption_keys
-    environment["ENCRYPTION_KEYS"] += "," + base64.b64encode(old_key.get_secret_value()).decode()
+    environment["ENCRYPTION_KEYS"] = f"{NEW_KEY},{environment['ENCRYPTION_KEYS']}"
 
     assert "Re-encrypted rows: 1." in run_command("sheaf-admin", "rotate-keys").stdout
 
 
-async def test_rotate_keys_without_the_old_key_names_the_setting(run_command, factory, member):
+async def test_rotate_keys_without_the_old_key_names_the_setting(
+    run_command, environment, factory, member
+):
     await factory.create_contact(member)
+    environment["ENCRYPTION_KEYS"] = NEW_KEY
 
     result = run_command("sheaf-admin", "rotate-keys")
 

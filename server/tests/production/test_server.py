@@ -1,9 +1,7 @@
 import re
-from uuid import uuid4
 
 import pytest
 
-from dev.databases import drop_database, execute_maintenance_statement, replace_database_name
 from tests.mailbox import find_token
 from tests.payloads import build_headers, build_report
 from tests.sockets import connect_socket
@@ -14,15 +12,8 @@ REPORT = build_report("2025-04-02T10:00:00.000Z", month="2025-03")
 
 
 @pytest.fixture
-async def environment(environment, database_url):
-    """Points the processes at a database without tables."""
-    name = f"sheaf_test_{uuid4().hex}"
-    await execute_maintenance_statement(
-        database_url, f"CREATE DATABASE {name} ENCODING 'UTF8' TEMPLATE template0"
-    )
-    empty_database_url = replace_database_name(database_url, name)
-    yield environment | {"DATABASE_URL": empty_database_url}
-    await drop_database(empty_database_url)
+def environment(environment, empty_database_url):
+    return environment | {"DATABASE_URL": empty_database_url}
 
 
 @pytest.fixture
