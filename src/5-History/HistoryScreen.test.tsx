@@ -57,14 +57,14 @@ test('draws the bars to the scale of the goal line', async () => {
 });
 
 test('starts a new service year in September', async () => {
-  await openHistory({ reports: [buildReport({ month: '2025-08' })] });
+  await openHistory({ now: '2026-09-03T15:00:00.000Z' });
 
   const texts = await screen.findAllByText(/^(Service year .*|September|August)$/);
 
   expect(texts.map(text => text.props.children)).toEqual([
-    'Service year 2025–26',
+    'Service year 2026–27',
     'September',
-    'Service year 2024–25',
+    'Service year 2025–26',
     'August',
   ]);
 });
