@@ -3,11 +3,11 @@ from dataclasses import replace
 
 import pytest
 
+from dev.smtp_server import REFUSED_ADDRESS, run_smtp_server
 from sheaf.config import SmtpSettings
 from sheaf.mail.delivery import deliver_message
 from sheaf.mail.smtp import SmtpMailer
 from sheaf.mailer import MailDeliveryError, MailMessage
-from tests.smtp_server import REFUSED_ADDRESS, run_smtp_server
 
 MESSAGE = MailMessage(to="ruth@example.org", subject="Únete", text="Hola", html="<p>Hola</p>")
 

@@ -5,13 +5,13 @@ from contextlib import AsyncExitStack
 
 import pytest
 
+from dev.smtp_server import run_smtp_server
 from tests.production.processes import (
     PROCESS_TIMEOUT_SECONDS,
     SCRIPTS_DIRECTORY,
     ServerProcess,
     build_environment,
 )
-from tests.smtp_server import run_smtp_server
 
 
 @pytest.fixture

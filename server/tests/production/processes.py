@@ -7,7 +7,7 @@ from pathlib import Path
 
 from httpx import AsyncClient, TransportError
 
-from tests.smtp_server import find_free_port
+from dev.smtp_server import find_free_port
 
 SCRIPTS_DIRECTORY = Path(sys.executable).parent
 PROCESS_TIMEOUT_SECONDS = 90

@@ -5,11 +5,11 @@ import asyncio
 import pytest
 from sqlalchemy import text
 
+from dev.smtp_server import REFUSED_ADDRESS
 from tests.factories import PASSWORD
 from tests.mailbox import find_token
 from tests.payloads import build_contact, push_records
 from tests.production.processes import ServerProcess
-from tests.smtp_server import REFUSED_ADDRESS
 from tests.sockets import connect_socket
 
 EMAIL = "ruth@example.org"

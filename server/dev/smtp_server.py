@@ -2,48 +2,61 @@
 
 import socket
 import ssl
+from collections.abc import Iterator
 from contextlib import contextmanager
 from email import message_from_bytes, policy
+from email.message import EmailMessage
+from pathlib import Path
 from types import SimpleNamespace
 
 import trustme
 from aiosmtpd.controller import Controller
-from aiosmtpd.smtp import AuthResult
+from aiosmtpd.smtp import SMTP, AuthResult, Envelope, LoginPassword, Session
 
 SMTP_PASSWORD = "smtp password"
 REFUSED_ADDRESS = "refused@example.org"
 
 
-def find_free_port():
+def find_free_port() -> int:
     with socket.create_server(("127.0.0.1", 0)) as server_socket:
-        return server_socket.getsockname()[1]
+        return int(server_socket.getsockname()[1])
 
 
 class SmtpInbox:
     """`environment` holds the variables that point a mailer at this inbox."""
 
-    def __init__(self, environment):
+    def __init__(self, environment: dict[str, str]) -> None:
         self.environment = environment
-        self.messages = []
+        self.messages: list[EmailMessage] = []
         self.login_count = 0
 
-    def check_login(self, server, session, envelope, mechanism, credentials):
+    def check_login(
+        self,
+        server: SMTP,
+        session: Session,
+        envelope: Envelope,
+        mechanism: str,
+        credentials: LoginPassword,
+    ) -> AuthResult:
         self.login_count += 1
         return AuthResult(success=credentials.password == SMTP_PASSWORD.encode(), handled=False)
 
-    async def store_message(self, server, session, envelope):
+    async def store_message(self, server: SMTP, session: Session, envelope: Envelope) -> str:
         if REFUSED_ADDRESS in envelope.rcpt_tos:
             return f"550 No mailbox {REFUSED_ADDRESS}"
-        content = envelope.content.replace(b"\r\n", b"\n")
+        content = (envelope.original_content or b"").replace(b"\r\n", b"\n")
         self.messages.append(message_from_bytes(content, policy=policy.default))
         return "250 OK"
 
-    def get_last_text(self):
-        return self.messages[-1].get_body("plain").get_content()
+    def get_last_text(self) -> str:
+        body = self.messages[-1].get_body(["plain"])
+        return str(body.get_content()) if body else ""
 
 
 @contextmanager
-def run_smtp_server(certificate_directory, security="starttls"):
+def run_smtp_server(
+    certificate_directory: Path, security: str | None = "starttls"
+) -> Iterator[SmtpInbox]:
     """`security` is what the server offers: starttls, tls, or None for plain text only."""
     authority = trustme.CA()
     authority_path = certificate_directory / "authority.pem"
