@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildReport } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, pressControl } from '../../test/screenActions';
@@ -74,7 +74,7 @@ test('a timer can be discarded instead of saved', async () => {
 });
 
 test('a timer left overnight takes a corrected time for the day it started', async () => {
-  const { phone } = await runTimer(20 * 60);
+  const { server } = await runTimer(20 * 60);
 
   await pressButton('Stop');
   await pressButton('Enter the time myself');
@@ -82,13 +82,15 @@ test('a timer left overnight takes a corrected time for the day it started', asy
   await pressButton('Save');
 
   await screen.findByText('Activity saved');
-  expect(await phone.listRecords('logEntries')).toMatchObject([
-    { date: '2026-04-03', minutes: 120 },
-  ]);
+  await waitFor(() =>
+    expect(server.records.listRecords('logEntries')).toMatchObject([
+      { date: '2026-04-03', minutes: 120 },
+    ]),
+  );
 });
 
 test('a timer that started in a submitted month can be logged for today', async () => {
-  const { phone } = await runTimer(120, {
+  const { server } = await runTimer(120, {
     now: '2026-04-01T03:00:00.000Z',
     reports: [buildReport({ month: '2026-03' })],
   });
@@ -98,7 +100,9 @@ test('a timer that started in a submitted month can be logged for today', async 
   await pressButton('Save');
 
   await screen.findByText('Activity saved');
-  expect(await phone.listRecords('logEntries')).toMatchObject([
-    { date: '2026-04-01', minutes: 120 },
-  ]);
+  await waitFor(() =>
+    expect(server.records.listRecords('logEntries')).toMatchObject([
+      { date: '2026-04-01', minutes: 120 },
+    ]),
+  );
 });

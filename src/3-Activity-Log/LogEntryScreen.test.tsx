@@ -16,31 +16,35 @@ async function saveEntry() {
 }
 
 test('a new entry is dated today on the phone', async () => {
-  const { phone } = await openNewEntry({ now: '2026-04-04T02:00:00.000Z' });
+  const { server } = await openNewEntry({ now: '2026-04-04T02:00:00.000Z' });
 
   await pressControl('radio', '2 h');
   await saveEntry();
 
-  expect(await phone.listRecords('logEntries')).toMatchObject([
-    { date: '2026-04-03', minutes: 120 },
-  ]);
+  await waitFor(() =>
+    expect(server.records.listRecords('logEntries')).toMatchObject([
+      { date: '2026-04-03', minutes: 120 },
+    ]),
+  );
 });
 
 test('another day can be picked', async () => {
-  const { phone } = await openNewEntry();
+  const { server } = await openNewEntry();
 
   await pressControl('radio', 'Other day');
   await typeInto('Picked date', '2026-03-05');
   await pressButton('Add 15 min');
   await saveEntry();
 
-  expect(await phone.listRecords('logEntries')).toMatchObject([
-    { date: '2026-03-05', minutes: 15 },
-  ]);
+  await waitFor(() =>
+    expect(server.records.listRecords('logEntries')).toMatchObject([
+      { date: '2026-03-05', minutes: 15 },
+    ]),
+  );
 });
 
 test('a double tap on Save stores one entry', async () => {
-  const { phone } = await openNewEntry();
+  const { server } = await openNewEntry();
   await pressControl('radio', '1 h');
   const saveButton = screen.getByRole('button', { name: 'Save' });
 
@@ -48,7 +52,7 @@ test('a double tap on Save stores one entry', async () => {
   fireEvent.press(saveButton);
 
   await screen.findByText('Activity saved');
-  expect(await phone.listRecords('logEntries')).toHaveLength(1);
+  await waitFor(() => expect(server.records.listRecords('logEntries')).toHaveLength(1));
 });
 
 test("the return visit count starts at the day's visits that are not logged yet", async () => {
@@ -145,7 +149,7 @@ describe('on 31 March, after March was submitted', () => {
   });
 
   test('Unsubmit lets the typed entry be saved', async () => {
-    const { phone } = await openNewEntry(options);
+    const { server } = await openNewEntry(options);
     await pressControl('radio', '1 h');
 
     await pressButton('Unsubmit');
@@ -153,9 +157,11 @@ describe('on 31 March, after March was submitted', () => {
     await screen.findByText('March after saving');
     await saveEntry();
 
-    expect(await phone.listRecords('logEntries')).toMatchObject([
-      { date: '2026-03-31', minutes: 60 },
-    ]);
+    await waitFor(() =>
+      expect(server.records.listRecords('logEntries')).toMatchObject([
+        { date: '2026-03-31', minutes: 60 },
+      ]),
+    );
   });
 });
 
@@ -164,41 +170,45 @@ describe('a stored entry', () => {
 
   async function openStoredEntry() {
     const app = await renderSignedInApp({ logEntries: [entry] });
-    await app.user.press(screen.getByRole('tab', { name: 'History' }));
-    await app.user.press(await screen.findByText('In progress'));
-    await app.user.press(await screen.findByText(/Letter writing/));
+    await pressControl('tab', 'History');
+    await pressButton(/In progress/);
+    await pressButton(/Letter writing/);
     await screen.findByDisplayValue('Letter writing');
     return app;
   }
 
   test('is replaced by its edit', async () => {
-    const { phone } = await openStoredEntry();
+    const { server } = await openStoredEntry();
 
     await pressControl('radio', '3 h');
     await saveEntry();
 
-    expect(await phone.listRecords('logEntries')).toMatchObject([
-      { id: entry.id, minutes: 180, note: 'Letter writing' },
-    ]);
+    await waitFor(() =>
+      expect(server.records.listRecords('logEntries')).toMatchObject([
+        { id: entry.id, minutes: 180, note: 'Letter writing' },
+      ]),
+    );
   });
 
   test('can be deleted', async () => {
-    const { phone } = await openStoredEntry();
+    const { server } = await openStoredEntry();
 
     await pressButton('Delete entry');
 
     await screen.findByText('Entry deleted');
-    expect(await phone.listRecords('logEntries')).toMatchObject([{ deleted: true }]);
+    await waitFor(() =>
+      expect(server.records.listRecords('logEntries')).toMatchObject([{ deleted: true }]),
+    );
   });
 
   test('returns with its note after Undo', async () => {
-    const { phone } = await openStoredEntry();
+    const { server } = await openStoredEntry();
 
     await pressButton('Delete entry');
     await pressButton('Undo');
 
-    await waitFor(async () =>
-      expect(await phone.listRecords('logEntries')).toMatchObject([
+    await waitFor(() =>
+      expect(server.records.listRecords('logEntries')).toMatchObject([
         { deleted: false, note: 'Letter writing' },
       ]),
     );
