@@ -105,6 +105,7 @@ def test_only_the_used_columns_are_reported():
         ("Berg, Anna,anna@example.org,Regular", "too_many_cells"),
         ('"Anna,,\nBen,,', "unbalanced_quote"),
         ("A" * 201, "text_too_long"),
+        pytest.param("e" + "\u0301\u0316" * 30_000, "text_too_long", id="long run of accents"),
     ],
 )
 def test_faulty_row_has_its_spreadsheet_row_number_and_cause(line, expected):
@@ -120,6 +121,7 @@ def test_faulty_row_has_its_spreadsheet_row_number_and_cause(line, expected):
         pytest.param(b"Anna,anna@example.org\n", "import_header_missing", id="no header"),
         pytest.param(b"PK\x03\x04" + bytes(range(256)), "import_file_unreadable", id="binary"),
         pytest.param(b"Name\n" + b"Anna\n" * 2001, "import_too_many_rows", id="2001 rows"),
+        pytest.param(b"Name" + b"\n" * 70_000, "import_too_many_rows", id="70000 empty rows"),
     ],
 )
 def test_unusable_file_is_refused_with_its_cause(content, expected):
