@@ -17,6 +17,7 @@ export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProp
   const { t } = useTranslation(['secretary', 'common']);
   const { formatServiceYear } = useFormatters();
   const currentServiceYear = getServiceYear(getMonthOfDate(useCongregationDate()));
+  const serviceYear = formatServiceYear(value);
   return (
     <PeriodSwitcher
       previous={{
@@ -30,8 +31,13 @@ export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProp
         onPress: () => onChange(value + 1),
       }}
     >
-      <AppText variant="title" isCentered>
-        {t('record.serviceYear', { serviceYear: formatServiceYear(value) })}
+      <AppText
+        variant="title"
+        isCentered
+        role="heading"
+        aria-label={t('record.serviceYear', { serviceYear })}
+      >
+        {serviceYear}
       </AppText>
     </PeriodSwitcher>
   );

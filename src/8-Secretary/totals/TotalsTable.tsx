@@ -78,7 +78,9 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
 function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
-  const details = cells.map(({ figure, value }) => value !== null && describeFigure(figure, value));
+  const details = cells.flatMap(({ figure, value }) =>
+    value === null ? [] : describeFigure(figure, value),
+  );
   const variant = isTotal ? 'secondaryStrong' : 'secondary';
   return (
     <View
@@ -90,9 +92,13 @@ function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactE
       {isStacked ? (
         <>
           <AppText variant="bodyStrong">{label}</AppText>
-          <AppText variant="secondary" color="textMuted">
-            {joinDetails(details)}
-          </AppText>
+          <View style={styles.details}>
+            {details.map(detail => (
+              <AppText key={detail} variant="secondary" color="textMuted" style={styles.detail}>
+                {detail}
+              </AppText>
+            ))}
+          </View>
         </>
       ) : (
         <>
@@ -114,6 +120,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
   table: { gap: SPACING.sm },
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   total: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
+  details: { flexDirection: 'row', flexWrap: 'wrap' },
+  detail: { minWidth: '50%', paddingRight: SPACING.sm },
   label: { flex: LABEL_WIDTH },
   figure: { flex: FIGURE_WIDTH, textAlign: 'right' },
   // The label column has no header, so the first and longest header also spans it.
