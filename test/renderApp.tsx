@@ -12,6 +12,8 @@ interface AppOptions extends ServerOptions {
 
 /** Launches the app on a phone that may already hold data. */
 export function launchApp(services: TestServices) {
+  // The app updates on real I/O, which `act` cannot wrap, so tests wait with `findBy` queries.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const app = render(<App services={services} />);
   addCleanupTask(app.unmount);
   return app;
