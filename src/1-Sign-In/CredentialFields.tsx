@@ -24,13 +24,13 @@ export function CredentialFields({
   isPasswordRequired,
   onSubmit,
 }: CredentialFieldsProps): ReactElement {
-  const { t } = useTranslation('signIn');
+  const { t } = useTranslation(['signIn', 'common']);
   return (
     <>
       <TextField
         control={control}
         name="congregationCode"
-        label={t('congregationCode.label')}
+        label={t('common:labels.congregationCode')}
         rules={createPatternRules(CONGREGATION_CODE_PATTERN, t('congregationCode.invalid'))}
         {...CODE_INPUT_PROPS}
         autoComplete="off"
@@ -41,8 +41,8 @@ export function CredentialFields({
       <TextField
         control={control}
         name="email"
-        label={t('email.label')}
-        rules={createPatternRules(EMAIL_PATTERN, t('email.invalid'))}
+        label={t('common:labels.email')}
+        rules={createPatternRules(EMAIL_PATTERN, t('common:form.emailInvalid'))}
         maxLength={MAX_EMAIL_LENGTH}
         inputMode="email"
         autoCapitalize="none"

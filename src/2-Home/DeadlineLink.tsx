@@ -14,7 +14,7 @@ import { useDaysLeftText } from './useDaysLeftText';
 
 /** The last line of a card, for a report that needs nothing now: not open yet, or submitted. */
 export function DeadlineLink({ summary }: { summary: MonthSummary }): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const daysLeft = useDaysLeftText(summary.daysLeft);
@@ -24,7 +24,7 @@ export function DeadlineLink({ summary }: { summary: MonthSummary }): ReactEleme
   const text =
     summary.reportState === 'not_open'
       ? t('report.upcoming', { month, daysLeft, date })
-      : t('report.title', { month });
+      : t('common:titles.monthReport', { month });
 
   return (
     <View style={styles.footer}>

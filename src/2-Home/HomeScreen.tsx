@@ -30,7 +30,7 @@ import { UpNext } from './UpNext';
 import { useLogAction } from './useLogAction';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const { congregation } = useProfile();
   const today = useToday();
@@ -48,7 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
           <SyncChip />
           <IconButton
             icon="settings-outline"
-            label={t('settings')}
+            label={t('common:titles.settings')}
             onPress={() => navigation.navigate('Settings')}
           />
         </>

@@ -25,7 +25,7 @@ interface HoursCardProps {
 
 /** The month of an assistant, a regular, or a publisher who has a goal. */
 export function HoursCard({ summary, logVariant, children }: HoursCardProps): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatDuration, formatNumber } = useFormatters();
   const today = useToday();
   const logAction = useLogAction();
@@ -49,8 +49,11 @@ export function HoursCard({ summary, logVariant, children }: HoursCardProps): Re
       )}
       <Divider />
       <StatisticRow>
-        <Statistic label={t('totals.returnVisits')} value={formatNumber(summary.returnVisits)} />
-        <Statistic label={t('totals.studies')} value={formatNumber(summary.studyCount)} />
+        <Statistic
+          label={t('common:figures.returnVisits')}
+          value={formatNumber(summary.returnVisits)}
+        />
+        <Statistic label={t('common:figures.studies')} value={formatNumber(summary.studyCount)} />
         <Statistic label={t('totals.activeDays')} value={formatNumber(summary.activeDayCount)} />
       </StatisticRow>
       <View style={styles.actions}>

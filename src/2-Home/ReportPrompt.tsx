@@ -13,7 +13,7 @@ import { useDaysLeftText } from './useDaysLeftText';
 
 /** Leads to a report that is open. A publisher answers its one required question right here. */
 export function ReportPrompt({ summary }: { summary: MonthSummary }): ReactElement {
-  const { t } = useTranslation(['home', 'report']);
+  const { t } = useTranslation(['home', 'report', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const daysLeftText = useDaysLeftText(summary.daysLeft);
@@ -30,7 +30,7 @@ export function ReportPrompt({ summary }: { summary: MonthSummary }): ReactEleme
     return (
       <Banner
         icon="document-text-outline"
-        title={capitalize(t('report.title', { month }))}
+        title={capitalize(t('common:titles.monthReport', { month }))}
         message={
           <>
             <AppText variant="secondary" color="warning">

@@ -12,7 +12,7 @@ import { useFormatters } from '../i18n/formatters';
 import { ServiceYearProgress } from './ServiceYearProgress';
 
 export function ServiceYearCard({ input }: { input: SummaryInput }): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatHours, formatNumber } = useFormatters();
   const navigation = useNavigation();
   const year = useMemo(
@@ -27,7 +27,10 @@ export function ServiceYearCard({ input }: { input: SummaryInput }): ReactElemen
         <AppText variant="bodyStrong">{t('year.title')}</AppText>
         <AppText variant="secondary" color="textMuted">
           {year.goalHours > 0
-            ? t('year.total', { hours: formatNumber(hours), goal: formatHours(year.goalHours) })
+            ? t('common:figures.hoursOfGoal', {
+                hours: formatNumber(hours),
+                goal: formatHours(year.goalHours),
+              })
             : formatHours(hours)}
         </AppText>
       </SplitRow>

@@ -13,7 +13,7 @@ import { capitalize, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 
 export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatHours, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const currentMonth = getMonthOfDate(useToday());
@@ -33,7 +33,7 @@ export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }):
       });
     }
     if (!summary.isComplete) {
-      return t('year.inProgress');
+      return t('common:labels.inProgress');
     }
     return summary.acceptsPriorHours && summary.priorHours !== null ? t('year.typedIn') : undefined;
   }

@@ -32,5 +32,5 @@ test('the chip marks a change that the server refused', async () => {
 
   await logOneHour();
 
-  expect(await screen.findByLabelText('Synced. 1 change was refused.')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Synced. 1 change wasn’t accepted.')).toBeOnTheScreen();
 });

@@ -40,7 +40,7 @@ export function TimerIssueSheet({
   input,
   onClose,
 }: TimerIssueSheetProps): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const { formatDate, formatDuration, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const [discardTimer] = useDiscardTimerMutation();
@@ -91,7 +91,7 @@ export function TimerIssueSheet({
         <Button key={action.label} {...action} variant={index === 0 ? 'raised' : 'outline'} />
       ))}
       <Button
-        label={t('timer.discard')}
+        label={t('common:actions.discardTime')}
         variant="flat"
         color="danger"
         onPress={() => discardTimer().unwrap().catch(showFailureToast)}

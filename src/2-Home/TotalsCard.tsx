@@ -14,17 +14,17 @@ interface TotalsCardProps {
 
 /** The month of a publisher without a goal. */
 export function TotalsCard({ summary, children }: TotalsCardProps): ReactElement {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation();
   const { formatHours, formatNumber } = useFormatters();
   return (
     <Card>
       <StatisticRow>
         <Statistic
-          label={t('totals.hours')}
+          label={t('figures.hours')}
           value={formatHours(summary.totalMinutes / MINUTES_PER_HOUR)}
         />
-        <Statistic label={t('totals.returnVisits')} value={formatNumber(summary.returnVisits)} />
-        <Statistic label={t('totals.studies')} value={formatNumber(summary.studyCount)} />
+        <Statistic label={t('figures.returnVisits')} value={formatNumber(summary.returnVisits)} />
+        <Statistic label={t('figures.studies')} value={formatNumber(summary.studyCount)} />
       </StatisticRow>
       <CarryText summary={summary} />
       {children}

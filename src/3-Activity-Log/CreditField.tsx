@@ -5,12 +5,12 @@ import { SwitchRow } from '../components/SwitchRow';
 import type { LogEntryValues } from './logEntryValues';
 
 export function CreditField({ control }: { control: Control<LogEntryValues> }): ReactElement {
-  const { t } = useTranslation('log');
+  const { t } = useTranslation();
   const { field } = useController({ control, name: 'isCredit' });
   return (
     <SwitchRow
-      title={t('credit.label')}
-      subtitle={t('credit.hint')}
+      title={t('figures.credit')}
+      subtitle={t('figures.creditHint')}
       value={field.value}
       onChange={field.onChange}
     />

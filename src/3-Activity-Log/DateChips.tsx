@@ -26,7 +26,7 @@ export function DateChips({ control, today }: DateChipsProps): ReactElement {
   return (
     <>
       <ChoiceChips
-        label={t('date.label')}
+        label={t('common:labels.date')}
         layout="fill"
         options={[
           { value: today, label: capitalize(t('common:relativeDate.today')) },

@@ -6,7 +6,7 @@ import { showFailureToast } from '../components/toast';
 import { useDiscardTimerMutation } from '../state/timerEndpoints';
 
 export function DiscardTimerButton({ onDiscarded }: { onDiscarded(): void }): ReactElement {
-  const { t } = useTranslation('log');
+  const { t } = useTranslation(['log', 'common']);
   const [isConfirming, setIsConfirming] = useState(false);
   const [discardTimer] = useDiscardTimerMutation();
 
@@ -29,7 +29,7 @@ export function DiscardTimerButton({ onDiscarded }: { onDiscarded(): void }): Re
         icon="timer-outline"
         title={t('discardTimer.title')}
         message={t('discardTimer.message')}
-        confirmLabel={t('discardTimer.confirm')}
+        confirmLabel={t('common:actions.discardTime')}
         cancelLabel={t('discardTimer.cancel')}
         onConfirm={confirmDiscard}
         onCancel={() => setIsConfirming(false)}

@@ -70,7 +70,7 @@ export function DurationField({
         />
         <View style={styles.parts}>
           <DurationPartInput
-            label={t('duration.hours')}
+            label={t('common:figures.hours')}
             unit={t('common:units.hourSymbol')}
             value={field.value.hours}
             onChange={hours => field.onChange({ ...field.value, hours })}

@@ -47,7 +47,7 @@ export function LogEntryForm({
   initialDate = input.today,
   timerMinutes,
 }: LogEntryFormProps): ReactElement {
-  const { t } = useTranslation('log');
+  const { t } = useTranslation(['log', 'common']);
   const navigation = useNavigation();
   const [id] = useState(() => storedEntry?.id ?? createUuid());
   const form = useForm<LogEntryValues>({
@@ -90,7 +90,7 @@ export function LogEntryForm({
 
   return (
     <FormScreen
-      title={storedEntry ? t('editTitle') : t('title')}
+      title={storedEntry ? t('editTitle') : t('common:titles.logActivity')}
       actions={
         <>
           {storedEntry && lockedMonth !== storedMonth && (
@@ -124,8 +124,8 @@ export function LogEntryForm({
       <TextField
         control={control}
         name="note"
-        label={t('note.label')}
-        placeholder={t('note.placeholder')}
+        label={t('common:labels.note')}
+        placeholder={t('common:labels.private')}
         maxLength={MAX_NOTE_LENGTH}
         multiline
       />

@@ -12,7 +12,7 @@ import { LogEntryForm } from './LogEntryForm';
 
 export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement {
   const { entryId, date, timerMinutes } = route.params ?? {};
-  const { t } = useTranslation('log');
+  const { t } = useTranslation(['log', 'common']);
   const inputQuery = useSummaryInput();
   const entryQuery = useFindLogEntryQuery(entryId ?? skipToken);
 
@@ -34,7 +34,7 @@ export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement
   }
   const failedQuery = [inputQuery, entryQuery].find(query => query.error);
   return (
-    <FormScreen title={entryId ? t('editTitle') : t('title')}>
+    <FormScreen title={entryId ? t('editTitle') : t('common:titles.logActivity')}>
       {failedQuery && (
         <ErrorState
           icon="alert-circle-outline"
@@ -43,7 +43,11 @@ export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement
         />
       )}
       {entryQuery.data === null && (
-        <EmptyState icon="time-outline" title={t('missing.title')} message={t('missing.message')} />
+        <EmptyState
+          icon="time-outline"
+          title={t('missingTitle')}
+          message={t('common:deletedElsewhere')}
+        />
       )}
     </FormScreen>
   );

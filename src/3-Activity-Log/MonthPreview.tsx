@@ -20,7 +20,7 @@ interface MonthPreviewProps {
 }
 
 export function MonthPreview({ control, input, storedEntry }: MonthPreviewProps): ReactElement {
-  const { t } = useTranslation('log');
+  const { t } = useTranslation(['log', 'common']);
   const { formatHours, formatMonth, formatNumber } = useFormatters();
   const [date, duration, isCredit] = useWatch({ control, name: ['date', 'duration', 'isCredit'] });
   const entry = { date, minutes: toMinutes(duration), isCredit };
@@ -37,7 +37,10 @@ export function MonthPreview({ control, input, storedEntry }: MonthPreviewProps)
         <AppText variant="secondaryStrong">
           {goalHours === null
             ? formatHours(hours)
-            : t('preview.total', { hours: formatNumber(hours), goal: formatHours(goalHours) })}
+            : t('common:figures.hoursOfGoal', {
+                hours: formatNumber(hours),
+                goal: formatHours(goalHours),
+              })}
         </AppText>
       </SplitRow>
       {goalHours !== null && (

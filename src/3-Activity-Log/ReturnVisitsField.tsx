@@ -17,14 +17,14 @@ export function ReturnVisitsField({
   dayTotals,
   isToday,
 }: ReturnVisitsFieldProps): ReactElement {
-  const { t } = useTranslation('log');
+  const { t } = useTranslation(['log', 'common']);
   const { field } = useController({ control, name: 'returnVisits', rules: { deps: 'duration' } });
   const count = dayTotals.visitCount;
   const hint = isToday ? t('visitsToday', { count }) : t('visitsThatDay', { count });
   return (
-    <FieldRow label={t('returnVisits')} hint={count > 0 ? hint : undefined}>
+    <FieldRow label={t('common:figures.returnVisits')} hint={count > 0 ? hint : undefined}>
       <Stepper
-        label={t('returnVisits')}
+        label={t('common:figures.returnVisits')}
         value={field.value ?? countUnloggedVisits(dayTotals)}
         onChange={field.onChange}
       />

@@ -14,7 +14,7 @@ interface ReportFieldsProps {
 }
 
 export function ReportFields({ control, summary }: ReportFieldsProps): ReactElement {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const { formatList } = useFormatters();
   const { data: studyNames = [] } = useListStudyNamesQuery(summary.month);
   const loggedTimeText = useLoggedTimeText(summary);
@@ -26,7 +26,7 @@ export function ReportFields({ control, summary }: ReportFieldsProps): ReactElem
       hasLoggedCredit={summary.creditMinutes > 0}
       hints={{
         hours: loggedTimeText,
-        creditHours: t('hints.credit'),
+        creditHours: t('common:figures.creditHint'),
         returnVisits: t('hints.returnVisits', { count: summary.returnVisits }),
         studies: summary.studyCount > 0 ? formatList(studyNames) : t('hints.noStudies'),
       }}

@@ -21,7 +21,7 @@ export function ReportLayout({ summary, footer, children }: ReportLayoutProps): 
   const { member } = useProfile();
 
   return (
-    <FormScreen title={t('title')} footer={footer}>
+    <FormScreen title={t('common:titles.monthlyReport')} footer={footer}>
       <View>
         <AppText role="heading" variant="screenTitle" isCentered>
           {capitalize(formatMonth(summary.month, 'monthYear'))}

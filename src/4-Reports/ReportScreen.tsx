@@ -11,12 +11,12 @@ import { UpcomingReportView } from './UpcomingReportView';
 
 export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { month, participated } = route.params;
-  const { t } = useTranslation('report');
+  const { t } = useTranslation();
   const { data: summary, error, refetch } = useMonthSummary(month);
 
   if (!summary) {
     return (
-      <FormScreen title={t('title')}>
+      <FormScreen title={t('titles.monthlyReport')}>
         {error ? (
           <ErrorState
             icon="alert-circle-outline"

@@ -13,7 +13,7 @@ import { useLoggedTimeText } from './useLoggedTimeText';
 
 /** The draft of a month whose report has not opened yet. */
 export function UpcomingReportView({ summary }: { summary: MonthSummary }): ReactElement {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const { formatDate, formatNumber } = useFormatters();
   const loggedTimeText = useLoggedTimeText(summary);
   const date = formatDate(getOpeningDate(summary.month), 'dayMonth');
@@ -22,8 +22,14 @@ export function UpcomingReportView({ summary }: { summary: MonthSummary }): Reac
     <ReportLayout summary={summary}>
       <Card>
         <StatisticRow>
-          <Statistic label={t('fields.hours')} value={formatNumber(summary.prefilledHours)} />
-          <Statistic label={t('fields.returnVisits')} value={formatNumber(summary.returnVisits)} />
+          <Statistic
+            label={t('common:figures.hours')}
+            value={formatNumber(summary.prefilledHours)}
+          />
+          <Statistic
+            label={t('common:figures.returnVisits')}
+            value={formatNumber(summary.returnVisits)}
+          />
           <Statistic label={t('fields.studies')} value={formatNumber(summary.studyCount)} />
         </StatisticRow>
         <Divider />

@@ -24,7 +24,7 @@ export const EntryRow = memo(function EntryRowContent({
   entry,
   onEdit,
 }: EntryRowProps): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatDate, formatDuration } = useFormatters();
   const { fontScale } = useWindowDimensions();
   const syncBadge = useSyncStateBadge(entry.syncState);
@@ -36,7 +36,7 @@ export const EntryRow = memo(function EntryRowContent({
     formatDate(date, 'weekdayDay'),
     title,
     ...details,
-    isCredit && t('entries.credit'),
+    isCredit && t('common:figures.credit'),
     syncBadge?.label,
   ];
 
@@ -60,7 +60,9 @@ export const EntryRow = memo(function EntryRowContent({
       }
       trailing={
         <>
-          {isCredit && <Badge tone="accent" icon="ribbon-outline" label={t('entries.credit')} />}
+          {isCredit && (
+            <Badge tone="accent" icon="ribbon-outline" label={t('common:figures.credit')} />
+          )}
           {syncBadge && (
             <Icon name={syncBadge.icon} size={20} color={getToneColorName(syncBadge.tone)} />
           )}

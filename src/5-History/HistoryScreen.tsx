@@ -10,9 +10,9 @@ import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { MonthList } from './MonthList';
 
 export function HistoryScreen(): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation();
   return (
-    <SectionScreen title={t('title')}>
+    <SectionScreen title={t('sections.History')}>
       <HistoryContent />
     </SectionScreen>
   );

@@ -13,7 +13,7 @@ import { capitalize, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 
 export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatHours, formatMonth, formatNumber } = useFormatters();
   const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(useToday()));
   const { months, totalMinutes, averageMinutes, returnVisits } = recentMonths;
@@ -23,7 +23,7 @@ export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): Rea
     <Card>
       <SplitRow>
         <AppText role="heading" variant="bodyStrong">
-          {t('recent.title')}
+          {t('common:titles.lastTwelveMonths')}
         </AppText>
         {selected && (
           <AppText variant="secondary" color="textMuted">
@@ -49,14 +49,14 @@ export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): Rea
       <Divider />
       <StatisticRow>
         <Statistic
-          label={t('statistics.hours')}
+          label={t('common:figures.hours')}
           value={formatNumber(totalMinutes / MINUTES_PER_HOUR)}
         />
         <Statistic
           label={t('statistics.average')}
           value={averageMinutes === null ? '–' : formatNumber(averageMinutes / MINUTES_PER_HOUR, 1)}
         />
-        <Statistic label={t('statistics.returnVisits')} value={formatNumber(returnVisits)} />
+        <Statistic label={t('common:figures.returnVisits')} value={formatNumber(returnVisits)} />
       </StatisticRow>
     </Card>
   );

@@ -21,7 +21,7 @@ function listHistoryMonths(input: SummaryInput): MonthSummary[] {
 }
 
 export function MonthList({ input }: { input: SummaryInput }): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatServiceYear } = useFormatters();
   const navigation = useNavigation();
   const refreshProps = useSyncRefresh();
@@ -36,7 +36,7 @@ export function MonthList({ input }: { input: SummaryInput }): ReactElement {
       initialItemCount={7}
       sections={[...monthsByServiceYear].map(([startYear, data]) => ({
         key: String(startYear),
-        title: t('serviceYear', { years: formatServiceYear(startYear) }),
+        title: t('common:titles.serviceYear', { serviceYear: formatServiceYear(startYear) }),
         data,
       }))}
       getItemKey={summary => summary.month}
@@ -48,7 +48,7 @@ export function MonthList({ input }: { input: SummaryInput }): ReactElement {
           title={t('empty.title')}
           message={t('empty.message')}
           action={{
-            label: t('empty.action'),
+            label: t('common:titles.logActivity'),
             icon: 'add',
             onPress: () => navigation.navigate('LogEntry'),
           }}

@@ -14,7 +14,7 @@ export const MonthRow = memo(function MonthRowContent({
 }: {
   summary: MonthSummary;
 }): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatHours, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const { month, countedMinutes } = summary;
@@ -23,8 +23,8 @@ export const MonthRow = memo(function MonthRowContent({
     countedMinutes > 0
       ? formatHours(countedMinutes / MINUTES_PER_HOUR)
       : t(`participation.${getParticipationKey(summary)}`),
-    returnVisits > 0 && t('visitCount', { count: returnVisits }),
-    studies > 0 && t('studyCount', { count: studies }),
+    returnVisits > 0 && t('common:figures.visitCount', { count: returnVisits }),
+    studies > 0 && t('common:figures.studyCount', { count: studies }),
   ];
   return (
     <ListRow

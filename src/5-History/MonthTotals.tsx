@@ -32,18 +32,18 @@ function listAdjustments(summary: MonthSummary): Adjustment[] {
 }
 
 export function MonthTotals({ summary }: { summary: MonthSummary }): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatDuration, formatHours, formatMonth, formatNumber } = useFormatters();
   const { month, totalMinutes, returnVisits, studyCount } = summary;
   return (
     <View style={styles.totals}>
       <StatisticRow>
         <Statistic
-          label={t('statistics.hours')}
+          label={t('common:figures.hours')}
           value={formatHours(totalMinutes / MINUTES_PER_HOUR)}
         />
-        <Statistic label={t('statistics.returnVisits')} value={formatNumber(returnVisits)} />
-        <Statistic label={t('statistics.studies')} value={formatNumber(studyCount)} />
+        <Statistic label={t('common:figures.returnVisits')} value={formatNumber(returnVisits)} />
+        <Statistic label={t('common:figures.studies')} value={formatNumber(studyCount)} />
       </StatisticRow>
       {listAdjustments(summary).map(({ name, icon, minutes }) => (
         <View key={name} style={styles.adjustment}>

@@ -15,14 +15,14 @@ import { getParticipationKey } from './getParticipationKey';
 const MARK_SIZE = 36;
 
 export function ParticipationCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatNumber } = useFormatters();
   const styles = useStyles();
   const { months, participatedMonthCount, returnVisits } = recentMonths;
   return (
     <Card>
       <AppText role="heading" variant="bodyStrong">
-        {t('recent.title')}
+        {t('common:titles.lastTwelveMonths')}
       </AppText>
       <View style={styles.grid}>
         {months.map(summary => (
@@ -35,7 +35,7 @@ export function ParticipationCard({ recentMonths }: { recentMonths: RecentMonths
           label={t('statistics.participatedMonths')}
           value={formatNumber(participatedMonthCount)}
         />
-        <Statistic label={t('statistics.returnVisits')} value={formatNumber(returnVisits)} />
+        <Statistic label={t('common:figures.returnVisits')} value={formatNumber(returnVisits)} />
       </StatisticRow>
     </Card>
   );

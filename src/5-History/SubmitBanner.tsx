@@ -7,7 +7,7 @@ import { useFormatters } from '../i18n/formatters';
 
 /** Leads to Report Submit. It renders nothing before the report opens or once it is submitted. */
 export function SubmitBanner({ summary }: { summary: MonthSummary }): ReactElement | null {
-  const { t } = useTranslation('history');
+  const { t } = useTranslation(['history', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const navigation = useNavigation();
   const { month, reportState, deadlineDate } = summary;
@@ -24,7 +24,7 @@ export function SubmitBanner({ summary }: { summary: MonthSummary }): ReactEleme
     <Banner
       icon="document-text-outline"
       tone={reportState === 'not_expected' ? 'neutral' : 'warning'}
-      title={t('report.title')}
+      title={t('common:titles.monthlyReport')}
       message={message}
       actionVariant="outline"
       action={{

@@ -35,7 +35,7 @@ export function ContactFallbackScreen({
           <EmptyState
             icon="person-remove-outline"
             title={t('detail.missingTitle')}
-            message={t('detail.missingMessage')}
+            message={t('common:deletedElsewhere')}
             action={{ label: t('common:actions.close'), onPress: navigation.goBack }}
             actionVariant="outline"
           />

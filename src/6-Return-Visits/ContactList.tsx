@@ -28,7 +28,7 @@ function getSearchText({ label, address, topics }: ContactSummary): string {
 }
 
 export function ContactList({ contacts, onAdd, ...scrollOptions }: ContactListProps): ReactElement {
-  const { t } = useTranslation('visits');
+  const { t } = useTranslation(['visits', 'common']);
   const { formatNumber, formatRelativeDate } = useFormatters();
   const today = useToday();
   const [query, setQuery] = useState('');
@@ -85,9 +85,9 @@ export function ContactList({ contacts, onAdd, ...scrollOptions }: ContactListPr
         empty={
           <EmptyState
             icon="search-outline"
-            title={t('list.noMatchTitle')}
+            title={t('common:noMatch')}
             message={t('list.noMatchMessage')}
-            action={{ label: t('list.showAll'), onPress: showAllContacts }}
+            action={{ label: t('common:actions.showEveryone'), onPress: showAllContacts }}
             actionVariant="outline"
           />
         }

@@ -27,7 +27,7 @@ export function ContactOverview({
   onAddVisit,
   onEdit,
 }: ContactOverviewProps): ReactElement {
-  const { t } = useTranslation('visits');
+  const { t } = useTranslation(['visits', 'common']);
   const [updateContact] = useUpdateContactMutation();
 
   async function markAsStudy(): Promise<void> {
@@ -48,14 +48,14 @@ export function ContactOverview({
           <ListRow
             icon="location-outline"
             title={contact.address}
-            subtitle={t('detail.private')}
+            subtitle={t('common:labels.private')}
             trailing={<Icon name="lock-closed-outline" size={18} color="textMuted" />}
           />
         ) : (
           <ListRow
             icon="location-outline"
             title={t('detail.addAddress')}
-            subtitle={t('detail.private')}
+            subtitle={t('common:labels.private')}
             onPress={onEdit}
           />
         )}

@@ -14,13 +14,18 @@ export function trimVisitFields({ date, topic, note }: VisitFields): VisitFields
 
 /** The fields that adding and editing a visit share. */
 export function VisitFormFields({ form }: { form: UseFormReturn<VisitFields> }): ReactElement {
-  const { t } = useTranslation('visits');
+  const { t } = useTranslation(['visits', 'common']);
   const today = useToday();
   const { control, setFocus, setValue } = form;
   const topic = useWatch({ control, name: 'topic' });
   return (
     <>
-      <DateField control={control} name="date" label={t('visit.date')} maximumDate={today} />
+      <DateField
+        control={control}
+        name="date"
+        label={t('common:labels.date')}
+        maximumDate={today}
+      />
       <TextField
         control={control}
         name="topic"
@@ -41,7 +46,7 @@ export function VisitFormFields({ form }: { form: UseFormReturn<VisitFields> }):
       <TextField
         control={control}
         name="note"
-        label={t('visit.note')}
+        label={t('common:labels.note')}
         placeholder={t('visit.notePlaceholder')}
         maxLength={MAX_NOTE_LENGTH}
         multiline

@@ -21,7 +21,7 @@ import { groupTalksByMonth } from './groupTalksByMonth';
 const PERIODS: TalkPeriod[] = ['upcoming', 'past'];
 
 export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactElement {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
   const formatters = useFormatters();
   const refreshProps = useSyncRefresh();
   const { member, congregation } = useProfile();
@@ -54,7 +54,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactEl
   }
 
   return (
-    <SectionScreen title={t('title')}>
+    <SectionScreen title={t('common:sections.Meetings')}>
       <SectionedList
         {...refreshProps}
         layout="cards"

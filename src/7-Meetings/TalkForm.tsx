@@ -31,7 +31,7 @@ interface TalkFormProps {
 }
 
 export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
-  const { t } = useTranslation('meetings');
+  const { t } = useTranslation(['meetings', 'common']);
   const { formatTimeZone } = useFormatters();
   const navigation = useNavigation();
   const { timezone } = useProfile().congregation;
@@ -95,7 +95,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
         control={control}
         name="originCongregation"
         label={t('form.originCongregation')}
-        placeholder={t('form.optional')}
+        placeholder={t('common:form.optional')}
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
@@ -104,7 +104,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
       <DateField
         control={control}
         name="date"
-        label={t('form.date')}
+        label={t('common:labels.date')}
         rules={{ deps: 'time' }}
         minimumDate={MIN_TALK_DATE}
         maximumDate={MAX_TALK_DATE}

@@ -14,8 +14,8 @@ export function describeReport(report: Schemas['ReceivedReport']): string {
     !participated && i18n.t('secretary:summary.notParticipated'),
     participated && (hours > 0 ? formatHours(hours) : i18n.t('secretary:summary.participated')),
     creditHours > 0 && i18n.t('secretary:summary.creditHours', { hours: formatHours(creditHours) }),
-    returnVisits > 0 && i18n.t('secretary:summary.returnVisits', { count: returnVisits }),
-    studies > 0 && i18n.t('secretary:summary.studies', { count: studies }),
+    returnVisits > 0 && i18n.t('figures.visitCount', { count: returnVisits }),
+    studies > 0 && i18n.t('figures.studyCount', { count: studies }),
   ]);
   return comments ? `${figures}\n${i18n.t('secretary:summary.comments', { comments })}` : figures;
 }

@@ -27,7 +27,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           </AppText>
         </View>
         <ListGroup>
-          <ListRow icon="mail-outline" title={t('account.email')} subtitle={member.email} />
+          <ListRow icon="mail-outline" title={t('common:labels.email')} subtitle={member.email} />
           <ListRow
             icon="key-outline"
             title={member.hasPassword ? t('password.change') : t('password.set')}
@@ -35,7 +35,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             onPress={() => navigation.navigate('Password')}
           />
         </ListGroup>
-        <SectionHeader title={t('account.membership')} />
+        <SectionHeader title={t('common:labels.congregation')} />
         <ListGroup>
           <ListRow
             icon="business-outline"
@@ -44,25 +44,29 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
           />
           <ListRow
             icon="person-outline"
-            title={t('account.role')}
+            title={t('common:labels.role')}
             value={t(`common:roles.${member.role}`)}
           />
           {member.role !== member.reportingRole && (
             <ListRow
               icon="document-text-outline"
-              title={t('account.reportingRole')}
+              title={t('common:labels.reportingRole')}
               value={t(`common:roles.${member.reportingRole}`)}
             />
           )}
           {member.monthlyGoalHours ? (
             <ListRow
               icon="flag-outline"
-              title={t('account.goal')}
+              title={t('common:labels.goal')}
               value={formatHours(member.monthlyGoalHours)}
             />
           ) : null}
           {member.groupName !== null && (
-            <ListRow icon="people-outline" title={t('account.group')} value={member.groupName} />
+            <ListRow
+              icon="people-outline"
+              title={t('common:labels.group')}
+              value={member.groupName}
+            />
           )}
         </ListGroup>
         <AppText variant="secondary" color="textMuted" isCentered>

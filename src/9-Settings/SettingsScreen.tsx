@@ -16,7 +16,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
   const { t } = useTranslation(['settings', 'common']);
   const { member, congregation } = useProfile();
   return (
-    <StackScreen title={t('title')}>
+    <StackScreen title={t('common:titles.settings')}>
       <ScreenScroll>
         <ListGroup>
           <ListRow

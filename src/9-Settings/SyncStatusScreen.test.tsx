@@ -80,7 +80,7 @@ test('dismissing a conflict keeps the later edit', async () => {
   await phone.runSync();
   await openSyncStatus(phone);
 
-  await pressButton('Dismiss');
+  await pressButton('Got it');
 
   expect(await phone.listRecords('logEntries')).toMatchObject([
     { minutes: 90, syncState: 'synced' },

@@ -97,7 +97,7 @@ function RejectionDetails({ item }: RecordProps): ReactElement {
 }
 
 function ConflictDetails({ item }: RecordProps): ReactElement {
-  const { t } = useTranslation('sync');
+  const { t } = useTranslation(['sync', 'common']);
   const [dismissConflict] = useDismissConflictMutation();
   const reference = { type: item.type, key: getRecordKey(item.record) };
   const isSubmittedReport = item.type === 'reports' && item.record.status !== 'draft';
@@ -110,7 +110,7 @@ function ConflictDetails({ item }: RecordProps): ReactElement {
         <Button
           variant="outline"
           isCompact
-          label={t('conflict.dismiss')}
+          label={t('common:actions.dismiss')}
           onPress={() => dismissConflict(reference).unwrap().catch(showFailureToast)}
         />
       </View>

@@ -12,7 +12,7 @@ import { showFailureToast } from './toast';
 
 /** Lets a publisher serve one unsubmitted month as an assistant. Other roles see nothing. */
 export function AssistantMonthRow({ summary }: { summary: MonthSummary }): ReactElement | null {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const { formatHours, formatMonth } = useFormatters();
   const { member } = useProfile();
   const [isChoosing, setIsChoosing] = useState(false);
@@ -50,7 +50,7 @@ export function AssistantMonthRow({ summary }: { summary: MonthSummary }): React
         options={[
           {
             value: null,
-            label: t('assistantMonth.publisherOption'),
+            label: t('common:roles.publisher'),
             description: t('assistantMonth.publisherDescription'),
           },
           ...ASSISTANT_MONTH_GOALS.map(hours => ({

@@ -13,11 +13,11 @@ interface ReportStateBadgeProps {
 export function ReportStateBadge({
   summary: { reportState, deadlineDate },
 }: ReportStateBadgeProps): ReactElement {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const { formatDate } = useFormatters();
   switch (reportState) {
     case 'not_open':
-      return <Badge label={t('state.notOpen')} />;
+      return <Badge label={t('common:labels.inProgress')} />;
     case 'not_expected':
       return <Badge label={t('state.notExpected')} />;
     case 'due':

@@ -9,7 +9,7 @@ import { showFailureToast } from './toast';
 
 /** Says why the server did not apply this phone's report or Unsubmit. */
 export function ReportSyncNotice({ summary }: { summary: MonthSummary }): ReactElement | null {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const [dismissConflict] = useDismissConflictMutation();
   const report = summary.submittedReport ?? summary.draftReport;
   const isPastDeadline = summary.daysLeft < 0;
@@ -29,7 +29,7 @@ export function ReportSyncNotice({ summary }: { summary: MonthSummary }): ReactE
         message={report.status === 'draft' ? t('sync.unsubmittedElsewhere') : keptMessage}
       />
       <Button
-        label={t('sync.dismiss')}
+        label={t('common:actions.dismiss')}
         variant="flat"
         isCompact
         onPress={() =>

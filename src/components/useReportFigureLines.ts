@@ -9,7 +9,7 @@ export interface ReportFigureLine {
 
 /** A report's figures as translated text, in the order of the form. */
 export function useReportFigureLines(figures: ReportFigures): ReportFigureLine[] {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const { formatNumber } = useFormatters();
   if (!figures.participated) {
     return [{ label: t('fields.participated'), value: t('answers.no') }];
@@ -17,9 +17,9 @@ export function useReportFigureLines(figures: ReportFigures): ReportFigureLine[]
   const creditLine = { label: t('fields.creditHours'), value: formatNumber(figures.creditHours) };
   return [
     { label: t('fields.participated'), value: t('answers.yes') },
-    { label: t('fields.hours'), value: formatNumber(figures.hours) },
+    { label: t('common:figures.hours'), value: formatNumber(figures.hours) },
     ...(figures.creditHours > 0 ? [creditLine] : []),
-    { label: t('fields.returnVisits'), value: formatNumber(figures.returnVisits) },
+    { label: t('common:figures.returnVisits'), value: formatNumber(figures.returnVisits) },
     { label: t('fields.studies'), value: formatNumber(figures.studies) },
   ];
 }

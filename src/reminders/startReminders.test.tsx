@@ -35,7 +35,7 @@ test('the reminder fires at 18:00 three days before the deadline while the app i
 test('a reminder that precedes the opening date names that date', async () => {
   const { services } = await renderWithReminders({ congregation: { deadlineDay: 1 } });
 
-  expect(services.notifications.scheduled[0]?.body).toBe('You can send it from 30 April.');
+  expect(services.notifications.scheduled[0]?.body).toBe('You can submit it from 30 April.');
 });
 
 test('submitting a report offline cancels its reminder', async () => {

@@ -34,7 +34,7 @@ export function StartupFailureScreen({ failure }: { failure: Failure }): ReactEl
         <ErrorState
           icon="lock-closed-outline"
           title={t('title')}
-          message={t(`reasons.${failure.code}`, { defaultValue: getErrorMessage(failure) })}
+          message={getErrorMessage(failure)}
           onRetry={retryStartup}
           isRetrying={isRetrying}
         />

@@ -107,7 +107,7 @@ function LogButton({ toolkit }: { toolkit: Toolkit }): ReactElement {
     <FlexWidget
       clickAction="OPEN_URI"
       clickActionData={{ uri: `${LINK_PREFIX}log` }}
-      accessibilityLabel={i18n.t('widget:log')}
+      accessibilityLabel={i18n.t('titles.logActivity')}
       style={{ ...styles.button, backgroundColor: colors.primary }}
     >
       <SvgWidget svg={plusIcon} style={styles.icon} />

@@ -10,7 +10,7 @@ import { useServices } from '../../platform/ServicesContext';
 import { useProfile } from '../../state/hooks';
 
 export function CongregationCodeCard(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'common']);
   const { shareSheet } = useServices();
   const { name, code } = useProfile().congregation;
 
@@ -23,7 +23,7 @@ export function CongregationCodeCard(): ReactElement {
   return (
     <Card>
       <AppText variant="label" color="textMuted" isCentered>
-        {t('congregation.code')}
+        {t('common:labels.congregationCode')}
       </AppText>
       <AppText variant="screenTitle" color="accent" isCentered selectable style={styles.code}>
         {code}

@@ -54,7 +54,7 @@ export function CongregationSettingsScreen({
 
   return (
     <FormScreen
-      title={t('congregation.title')}
+      title={t('common:labels.congregation')}
       backButton="back"
       footer={
         <>

@@ -16,7 +16,7 @@ export function GroupField({
   form: { control, setValue },
   groupNames,
 }: GroupFieldProps): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'common']);
   const text = useWatch({ control, name: 'groupName' });
   const searchGroups = createSearch(groupNames, name => name);
   const suggestions = groupNames.includes(text) ? groupNames : searchGroups(text);
@@ -25,8 +25,8 @@ export function GroupField({
       <TextField
         control={control}
         name="groupName"
-        label={t('fields.group')}
-        placeholder={t('form.groupHint')}
+        label={t('common:labels.group')}
+        placeholder={t('common:form.optional')}
         maxLength={MAX_LABEL_LENGTH}
         autoComplete="off"
         enterKeyHint="done"

@@ -24,7 +24,7 @@ export function MemberDetailScreen({
         member?.active && (
           <Button
             icon="create-outline"
-            label={t('detail.edit')}
+            label={t('edit')}
             onPress={() => navigation.navigate('MemberForm', { memberId })}
           />
         )

@@ -42,25 +42,29 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
       <ListGroup>
         <ListRow
           icon="person-outline"
-          title={t('fields.role')}
+          title={t('common:labels.role')}
           value={t(`common:roles.${member.role}`)}
         />
         {member.role === 'secretary' && (
           <ListRow
             icon="send-outline"
-            title={t('fields.reportingRole')}
+            title={t('common:labels.reportingRole')}
             value={t(`common:roles.${member.reportingRole}`)}
           />
         )}
         {member.monthlyGoalHours ? (
           <ListRow
             icon="flag-outline"
-            title={t('fields.goal')}
+            title={t('common:labels.goal')}
             value={formatHours(member.monthlyGoalHours)}
           />
         ) : null}
         {member.groupName !== null && (
-          <ListRow icon="people-outline" title={t('fields.group')} value={member.groupName} />
+          <ListRow
+            icon="people-outline"
+            title={t('common:labels.group')}
+            value={member.groupName}
+          />
         )}
         <ListRow
           icon="calendar-outline"
@@ -71,7 +75,7 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
       <ListGroup>
         <ListRow
           icon="reader-outline"
-          title={t('detail.record')}
+          title={t('common:titles.memberRecord')}
           subtitle={t('detail.recordHint')}
           onPress={() => navigation.navigate('MemberRecord', { memberId: member.id })}
         />

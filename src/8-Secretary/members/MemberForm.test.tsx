@@ -68,7 +68,7 @@ test('does not send a malformed address', async () => {
 
   await pressButton('Send invitation');
 
-  expect(await screen.findByText(/Enter an address like/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Enter an e-mail address/)).toBeOnTheScreen();
   expect(server.requestLog).not.toContain(CREATE_ROUTE);
 });
 
@@ -78,7 +78,7 @@ test('keeps the form when the server refuses it', async () => {
 
   await pressButton('Send invitation');
 
-  expect(await screen.findByText(/Another member has this address/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Another member has this e-mail address/)).toBeOnTheScreen();
   expect(screen.getByLabelText('E-mail')).toHaveDisplayValue('ben@example.org');
 });
 

@@ -75,7 +75,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
 
   return (
     <FormScreen
-      title={member ? t('form.editTitle') : t('form.addTitle')}
+      title={member ? t('edit') : t('add')}
       footer={
         <>
           {saveError && <Notice tone="danger" message={getErrorMessage(saveError)} />}
@@ -103,7 +103,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
         }
       />
       {member?.accessStatus === 'joined' ? (
-        <FieldFrame label={t('fields.email')} hint={t('form.emailLockedHint')}>
+        <FieldFrame label={t('common:labels.email')} hint={t('form.emailLockedHint')}>
           <AppText selectable>{member.email}</AppText>
         </FieldFrame>
       ) : (
@@ -112,9 +112,9 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
           name="email"
           rules={{
             validate: email =>
-              email.trim() === '' || EMAIL_PATTERN.test(email) || t('form.emailInvalid'),
+              email.trim() === '' || EMAIL_PATTERN.test(email) || t('common:form.emailInvalid'),
           }}
-          label={t('fields.email')}
+          label={t('common:labels.email')}
           hint={member?.email ? t('form.emailChangeHint') : t('form.emailHint')}
           maxLength={MAX_EMAIL_LENGTH}
           inputMode="email"

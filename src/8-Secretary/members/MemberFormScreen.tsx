@@ -17,7 +17,7 @@ export function MemberFormScreen({ route }: ScreenProps<'MemberForm'>): ReactEle
 
   if (memberId && !member) {
     return (
-      <FormScreen title={t('form.editTitle')}>
+      <FormScreen title={t('edit')}>
         <MemberPlaceholder query={query} />
       </FormScreen>
     );

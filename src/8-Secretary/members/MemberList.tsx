@@ -31,7 +31,7 @@ function getSearchText({ displayName, email, groupName }: AdminMember): string {
 }
 
 export function MemberList(): ReactElement {
-  const { t } = useTranslation('members');
+  const { t } = useTranslation(['members', 'common']);
   const navigation = useNavigation();
   const ownId = useProfile().member.id;
   const membersQuery = useListMembersQuery();
@@ -87,9 +87,12 @@ export function MemberList(): ReactElement {
   const noMatch = (
     <EmptyState
       icon="search-outline"
-      title={t('list.noMatchTitle')}
+      title={t('common:noMatch')}
       message={t('list.noMatchMessage')}
-      action={{ label: t('list.clearFilters'), onPress: () => setCriteria(DEFAULT_CRITERIA) }}
+      action={{
+        label: t('common:actions.showEveryone'),
+        onPress: () => setCriteria(DEFAULT_CRITERIA),
+      }}
       actionVariant="outline"
     />
   );
@@ -121,9 +124,7 @@ export function MemberList(): ReactElement {
         footer={members.length === 1 && matches.length === 1 ? invitationPrompt : null}
         {...refreshProps}
       />
-      {data && (
-        <AddButton label={t('list.add')} onPress={() => navigation.navigate('MemberForm')} />
-      )}
+      {data && <AddButton label={t('add')} onPress={() => navigation.navigate('MemberForm')} />}
     </>
   );
 }

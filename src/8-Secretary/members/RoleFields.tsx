@@ -51,7 +51,7 @@ export function RoleFields({
         control={control}
         name="role"
         rules={{ onChange: applyRoleDefaults }}
-        label={t('fields.role')}
+        label={t('common:labels.role')}
         layout="list"
         options={ROLES.map(value => ({
           value,
@@ -65,7 +65,7 @@ export function RoleFields({
           control={control}
           name="reportingRole"
           rules={{ onChange: applyRoleDefaults }}
-          label={t('fields.reportingRole')}
+          label={t('common:labels.reportingRole')}
           layout="fill"
           options={REPORTING_ROLES.map(value => ({ value, label: t(`common:roles.${value}`) }))}
         />
@@ -74,8 +74,8 @@ export function RoleFields({
         <StepperField
           control={control}
           name="goalHours"
-          label={t('fields.goal')}
-          hint={goalHours === 0 ? t('form.noGoalHint') : t('form.goalHint')}
+          label={t('common:labels.goal')}
+          hint={goalHours === 0 ? t('form.noGoalHint') : t('common:figures.hours')}
           max={MAX_HOURS_PER_MONTH}
         />
       </ListGroup>

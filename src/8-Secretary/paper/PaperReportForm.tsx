@@ -89,7 +89,7 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
 
   return (
     <FormScreen
-      title={capitalize(t('paper.title', { month: formatMonth(month, 'monthYear') }))}
+      title={capitalize(t('common:titles.monthReport', { month: formatMonth(month, 'monthYear') }))}
       actions={
         remainingCount > 0 && (
           <Button

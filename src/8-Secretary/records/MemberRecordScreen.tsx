@@ -24,7 +24,7 @@ import { ServiceYearSwitcher } from './ServiceYearSwitcher';
 
 export function MemberRecordScreen({ route }: ScreenProps<'MemberRecord'>): ReactElement {
   const { memberId } = route.params;
-  const { t } = useTranslation('secretary');
+  const { t } = useTranslation(['secretary', 'common']);
   const { formatServiceYear } = useFormatters();
   const latestMonth = getLatestOpenMonth(useCongregationDate());
   const [serviceYear, setServiceYear] = useState(getServiceYear(latestMonth));
@@ -42,7 +42,7 @@ export function MemberRecordScreen({ route }: ScreenProps<'MemberRecord'>): Reac
 
   return (
     <StackScreen
-      title={t('record.title')}
+      title={t('common:titles.memberRecord')}
       actions={
         record && (
           <IconButton

@@ -14,19 +14,19 @@ interface ServiceYearSwitcherProps {
 }
 
 export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProps): ReactElement {
-  const { t } = useTranslation(['secretary', 'common']);
+  const { t } = useTranslation();
   const { formatServiceYear } = useFormatters();
   const currentServiceYear = getServiceYear(getMonthOfDate(useCongregationDate()));
   const serviceYear = formatServiceYear(value);
   return (
     <PeriodSwitcher
       previous={{
-        label: t('common:monthPicker.previousYear'),
+        label: t('monthPicker.previousYear'),
         isDisabled: value <= getYear(MIN_DATE),
         onPress: () => onChange(value - 1),
       }}
       next={{
-        label: t('common:monthPicker.nextYear'),
+        label: t('monthPicker.nextYear'),
         isDisabled: value >= currentServiceYear,
         onPress: () => onChange(value + 1),
       }}
@@ -35,7 +35,7 @@ export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProp
         variant="title"
         isCentered
         role="heading"
-        aria-label={t('record.serviceYear', { serviceYear })}
+        aria-label={t('titles.serviceYear', { serviceYear })}
       >
         {serviceYear}
       </AppText>

@@ -13,7 +13,7 @@ export function GroupFilter({
   value,
   onChange,
 }: GroupFilterProps): ReactElement | null {
-  const { t } = useTranslation('secretary');
+  const { t } = useTranslation(['secretary', 'common']);
   // The selected group keeps its chip after its last member has left it.
   const names = [...new Set(value ? [...groupNames, value] : groupNames)];
   if (names.length === 0) {
@@ -21,7 +21,7 @@ export function GroupFilter({
   }
   return (
     <ChoiceChips
-      label={t('reports.groupFilter')}
+      label={t('common:labels.group')}
       layout="scroll"
       options={[
         { value: null, label: t('reports.allGroups') },

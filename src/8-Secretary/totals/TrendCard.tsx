@@ -14,7 +14,7 @@ import { ROLE_FIGURES, sumFigure, type Figure } from './figures';
 const FIGURES: Figure[] = [...ROLE_FIGURES, 'activeMemberCount'];
 
 export function TrendCard({ filter }: { filter: ReportFilter }): ReactElement {
-  const { t } = useTranslation('secretary');
+  const { t } = useTranslation(['secretary', 'common']);
   const { formatMonth, formatNumber } = useFormatters();
   const query = useGetReportTrendQuery(filter);
   const [figure, setFigure] = useState<Figure>('hours');
@@ -30,7 +30,7 @@ export function TrendCard({ filter }: { filter: ReportFilter }): ReactElement {
   const selectedValue = bars.find(bar => bar.month === selectedMonth)?.value ?? 0;
   return (
     <>
-      <SectionHeader title={t('totals.trend')} />
+      <SectionHeader title={t('common:titles.lastTwelveMonths')} />
       <ChoiceChips<Figure>
         label={t('totals.trendFigure')}
         layout="scroll"
@@ -49,7 +49,7 @@ export function TrendCard({ filter }: { filter: ReportFilter }): ReactElement {
           />
         </StatisticRow>
         <MonthBarChart
-          label={t('totals.trend')}
+          label={t('common:titles.lastTwelveMonths')}
           bars={bars}
           selectedMonth={selectedMonth}
           onSelect={setSelectedMonth}

@@ -34,7 +34,7 @@ export function ReportFigureFields({
   hasLoggedCredit = false,
   hints,
 }: ReportFigureFieldsProps): ReactElement {
-  const { t } = useTranslation('report');
+  const { t } = useTranslation(['report', 'common']);
   const creditHours = useWatch({ control, name: 'creditHours' });
   const offersCredit = reportingRole === 'regular' || hasLoggedCredit || creditHours > 0;
 
@@ -62,7 +62,7 @@ export function ReportFigureFields({
       <StepperField
         control={control}
         name="hours"
-        label={t('fields.hours')}
+        label={t('common:figures.hours')}
         hint={hints?.hours}
         max={MAX_HOURS_PER_MONTH}
         rules={{ ...FIGURE_RULES, validate: (_hours, values) => validateField('hours', values) }}
@@ -80,7 +80,7 @@ export function ReportFigureFields({
       <StepperField
         control={control}
         name="returnVisits"
-        label={t('fields.returnVisits')}
+        label={t('common:figures.returnVisits')}
         hint={hints?.returnVisits}
         rules={FIGURE_RULES}
       />
