@@ -20,6 +20,8 @@ from sheaf.errors import (
     describe_errors,
 )
 
+# The app sends the records that no error names again, so it learns of any further ones.
+MAX_FIELD_ERROR_COUNT = 1000
 COMMON_ERROR_RESPONSES = describe_errors(
     BadRequestError,
     NotFoundError,
@@ -84,7 +86,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_: Request, error: RequestValidationError) -> JSONResponse:
-        field_errors = [build_field_error(details) for details in error.errors()]
+        field_errors = [
+            build_field_error(details) for details in error.errors()[:MAX_FIELD_ERROR_COUNT]
+        ]
         return build_error_response(InvalidFieldsError(field_errors))
 
     @app.exception_handler(HTTPException)

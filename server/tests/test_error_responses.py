@@ -69,6 +69,12 @@ async def test_validation_error_does_not_echo_the_input(member_client):
     assert "§" not in response.text
 
 
+async def test_at_most_1000_field_errors_are_listed(member_client):
+    response = await member_client.post("/sync/push", json={"contacts": [{}] * 500})
+
+    assert len(response.json()["fieldErrors"]) == 1000
+
+
 async def test_failed_commit_is_not_acknowledged(app, member_client, deferred_constraint):
     request = member_client.build_request(
         "POST", "/sync/push", json={"logEntries": build_entries(2)}

@@ -8,8 +8,8 @@ from PIL import Image, ImageOps
 
 ACCEPTED_FORMATS = ("JPEG", "PNG")
 MAX_PIXEL_COUNT = 40_000_000
-# Decoding a progressive JPEG takes two bytes for each channel of each pixel, and CMYK has four.
-MAX_CMYK_PIXEL_COUNT = 30_000_000
+# Decoding a progressive or CMYK JPEG can take eight bytes a pixel, twice as much as a PNG.
+MAX_COSTLY_PIXEL_COUNT = MAX_PIXEL_COUNT // 2
 # Pillow allocates a pointer for each row, so a 1 x 40,000,000 image would take another 320 MB.
 MAX_SOURCE_EDGE_PIXELS = 65_535
 MAX_EDGE_PIXELS = 1280
@@ -21,7 +21,8 @@ class InvalidImageError(Exception):
 
 
 def check_dimensions(image: Image.Image) -> None:
-    max_pixel_count = MAX_CMYK_PIXEL_COUNT if image.mode == "CMYK" else MAX_PIXEL_COUNT
+    is_costly = "progressive" in image.info or image.mode == "CMYK"
+    max_pixel_count = MAX_COSTLY_PIXEL_COUNT if is_costly else MAX_PIXEL_COUNT
     if image.width * image.height > max_pixel_count or max(image.size) > MAX_SOURCE_EDGE_PIXELS:
         raise InvalidImageError
 

@@ -12,7 +12,7 @@ from sheaf.errors import ErrorCode, FieldError, InvalidFieldsError, NotFoundErro
 from sheaf.notifications.changes import ChangeScope, publish_change
 from sheaf.photos.images import InvalidImageError, reencode_image
 
-# Decoding a 40-megapixel image takes up to 250 MB, so a worker decodes one at a time.
+# A decoded 40-megapixel image takes 160 MB, so a worker decodes one at a time.
 _executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
@@ -20,7 +20,8 @@ async def convert_upload(file: BinaryIO) -> bytes:
     try:
         return await asyncio.get_running_loop().run_in_executor(_executor, reencode_image, file)
     except InvalidImageError:
-        error = FieldError(path="file", message="must be a JPEG or PNG of at most 40 megapixels")
+        message = "must be a JPEG or PNG of at most 40 megapixels, or 20 if progressive or CMYK"
+        error = FieldError(path="file", message=message)
         raise InvalidFieldsError([error], ErrorCode.INVALID_PHOTO) from None
 
 

@@ -32,8 +32,8 @@ def is_increase(entry: LogEntry, replaced: LogEntry | None) -> bool:
     return count_minutes(entry) > previous_minutes
 
 
-def find_excess_entry(batch: Batch[LogEntry], stored_minutes: Counter[date]) -> LogEntry | None:
-    """Return the first change that passes the limit, after all reductions are applied."""
+def list_excess_entries(batch: Batch[LogEntry], stored_minutes: Counter[date]) -> list[LogEntry]:
+    """Return the changes that pass the limit, after all reductions are applied."""
     daily_minutes = stored_minutes.copy()
     for entry in batch.replaced.values():
         daily_minutes[entry.date] -= count_minutes(entry)
@@ -45,11 +45,13 @@ def find_excess_entry(batch: Batch[LogEntry], stored_minutes: Counter[date]) -> 
         else:
             daily_minutes[entry.date] += count_minutes(entry)
 
+    excess_entries = []
     for entry in increases:
-        daily_minutes[entry.date] += entry.minutes
-        if daily_minutes[entry.date] > MINUTES_PER_DAY:
-            return entry
-    return None
+        if daily_minutes[entry.date] + entry.minutes > MINUTES_PER_DAY:
+            excess_entries.append(entry)
+        else:
+            daily_minutes[entry.date] += entry.minutes
+    return excess_entries
 
 
 async def enforce_daily_limit(
@@ -61,5 +63,6 @@ async def enforce_daily_limit(
     result = await database.execute(_SELECT_DAILY_MINUTES, {"member_id": member_id, "dates": dates})
     stored_minutes = Counter(dict(result.all()))
     # A rejection keeps the stored version of that entry, so the totals are computed again.
-    while entry := find_excess_entry(batch, stored_minutes):
-        batch.reject_change(entry.id, ErrorCode.DAILY_LIMIT_EXCEEDED)
+    while excess_entries := list_excess_entries(batch, stored_minutes):
+        for entry in excess_entries:
+            batch.reject_change(entry.id, ErrorCode.DAILY_LIMIT_EXCEEDED)

@@ -18,6 +18,8 @@ from sheaf.sync.schemas import PullResponse
 from sheaf.sync.tables import fetch_rows
 
 PAGE_SIZE = 1000
+# With its 50 topics, a contact can be five times as large as any other record.
+MAX_CONTACTS_PER_PAGE = 250
 
 # Each table has the name of its field in PullResponse.
 SYNCED_TABLES = (
@@ -28,6 +30,10 @@ SYNCED_TABLES = (
     models.Report.__table__,
     models.Talk.__table__,
 )
+
+
+def get_row_limit(table_name: str) -> int:
+    return MAX_CONTACTS_PER_PAGE if table_name == models.Contact.__tablename__ else PAGE_SIZE
 
 
 def build_change_filter(table: Table) -> ColumnElement[bool]:
@@ -56,7 +62,7 @@ def build_summary_query() -> Executable:
         select(literal(table.name).label("table_name"), table.c.sync_timestamp)
         .where(build_change_filter(table))
         .order_by(table.c.sync_timestamp)
-        .limit(PAGE_SIZE)
+        .limit(get_row_limit(table.name))
         for table in SYNCED_TABLES
     ]
     page = union_all(*timestamp_queries).order_by("sync_timestamp").limit(PAGE_SIZE).subquery()
@@ -85,6 +91,9 @@ async def load_page(database: AsyncSession, member: models.Member, since: int) -
     next_since = last_timestamp
     if sum(summary["row_count"] for summary in summaries) == PAGE_SIZE:
         next_since = max(summary["last_timestamp"] for summary in summaries)
+    for summary in summaries:
+        if summary["row_count"] == get_row_limit(summary["table_name"]):
+            next_since = min(next_since, summary["last_timestamp"])
 
     records: dict[str, object] = {table.name: [] for table in SYNCED_TABLES}
     for summary in summaries:

@@ -57,7 +57,7 @@ class Contact(SyncRecord):
     label: ShortText
     address: AddressText
     photo_id: UUID | None = None
-    topics: Annotated[list[ShortText], Field(max_length=MAX_TOPIC_COUNT)]
+    topics: Annotated[list[ShortText], Field(max_length=MAX_TOPIC_COUNT, fail_fast=True)]
     next_visit_at: CalendarDate | None = None
     status: ContactStatus
 
