@@ -9,6 +9,9 @@ async function getLocaleFormatters(deviceLocale: string) {
 test.each([
   ['en-GB', '1 March'],
   ['en-US', 'March 1'],
+  ['es-MX', '1 de marzo'],
+  ['pt-BR', '1 de março'],
+  ['fr-FR', '1 mars'],
   ['de-DE', '1. März'],
 ])('a date follows the order of %s', async (locale, expected) => {
   const { formatDate } = await getLocaleFormatters(locale);
@@ -88,6 +91,10 @@ test.each([
   ['en-GB', 1],
   ['es-MX', 0],
   ['es', 1],
+  ['pt', 0],
+  ['fr-CA', 0],
+  ['fr', 1],
+  ['de', 1],
 ])('the week in %s starts on day %i', async (locale, expected) => {
   const { firstDayOfWeek } = await getLocaleFormatters(locale);
 

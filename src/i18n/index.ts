@@ -1,7 +1,9 @@
 import i18n from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import type { Language } from '../domain/records';
-import { en } from './locales/en';
+import { GRAMMAR_FORMATS } from './grammarFormats';
+import { CATALOGS } from './locales';
+import type { en } from './locales/en';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -25,7 +27,7 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 export const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
 
 i18n.use(initReactI18next).init({
-  resources: { en },
+  resources: CATALOGS,
   lng: FALLBACK_LANGUAGE,
   fallbackLng: FALLBACK_LANGUAGE,
   defaultNS: 'common',
@@ -33,6 +35,10 @@ i18n.use(initReactI18next).init({
   // Translations are rendered as native text, never as HTML.
   interpolation: { escapeValue: false },
 });
+
+for (const [name, format] of Object.entries(GRAMMAR_FORMATS)) {
+  i18n.services.formatter?.add(name, format);
+}
 
 export { i18n };
 

@@ -48,6 +48,14 @@ describe('while the app is closed', () => {
     expect(listDrawnValues('text')).toEqual(['April', '12.5', 'h']);
   });
 
+  test('draws the month and the decimal separator in the phone’s language', async () => {
+    const { services } = await createPhone();
+
+    await runWidgetTask({ ...services, deviceLocale: 'fr-FR' });
+
+    expect(listDrawnValues('text')).toEqual(['Avril', '12,5', 'h']);
+  });
+
   test('starts a new month with the carried minutes, as Home does', async () => {
     const { services } = await createPhone();
     services.clock.setNow('2026-05-01T04:00:00Z');
