@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 import { buildContact, buildVisit } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, pressControl, typeInto } from '../../test/screenActions';
@@ -105,15 +106,41 @@ describe('Add visit', () => {
     await screen.findByText(/Free up some space/);
     expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Left a brochure');
   });
+});
 
-  test('asks before discarding a note', async () => {
-    await openDetail();
+describe('an unsaved note', () => {
+  async function typeNote() {
+    const app = await openDetail();
     await pressButton('Add visit');
     await typeInto('Note (optional)', 'Left a brochure');
+    return app;
+  }
+
+  test('makes Close ask, in the same modal', async () => {
+    await typeNote();
+    const formModal = screen.UNSAFE_getByType(Modal).instance;
 
     await pressButton('Close');
 
+    await screen.findByText('Discard your changes?');
+    expect(screen.UNSAFE_getByType(Modal).instance).toBe(formModal);
+  });
+
+  test('makes a link to another section ask', async () => {
+    const { services } = await typeNote();
+
+    act(() => services.links.openUrl('sheaf://visits'));
+
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('is still there after Keep editing', async () => {
+    await typeNote();
+    await pressButton('Close');
+
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note (optional)')).toHaveDisplayValue('Left a brochure');
   });
 });
 

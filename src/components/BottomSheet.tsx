@@ -30,7 +30,7 @@ export interface BottomSheetProps {
 
 /**
  * A modal sheet whose content is mounted only while it is visible.
- * iOS cannot present sibling modals, so a sheet that opens over another is rendered as its child.
+ * iOS cannot present two sibling modals, so a sheet with a second step replaces its own content.
  */
 export function BottomSheet({ isVisible, ...sheetProps }: BottomSheetProps): ReactElement | null {
   return isVisible ? <SheetModal {...sheetProps} /> : null;

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
-import { BottomSheet } from './BottomSheet';
+import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Notice } from './Notice';
@@ -24,7 +24,12 @@ export interface ConfirmationSheetProps {
   children?: ReactNode;
 }
 
-export function ConfirmationSheet({
+export function ConfirmationSheet(props: ConfirmationSheetProps): ReactElement {
+  return <BottomSheet {...useConfirmationSheet(props)} />;
+}
+
+/** The props that make a `BottomSheet` ask for a confirmation. */
+export function useConfirmationSheet({
   isVisible,
   title,
   message,
@@ -37,7 +42,7 @@ export function ConfirmationSheet({
   onConfirm,
   onCancel,
   children,
-}: ConfirmationSheetProps): ReactElement {
+}: ConfirmationSheetProps): BottomSheetProps {
   const { t } = useTranslation();
   const confirmAction = { label: confirmLabel, onPress: onConfirm, isBusy };
   const cancelAction = {
@@ -52,28 +57,29 @@ export function ConfirmationSheet({
     }
   }
 
-  return (
-    <BottomSheet
-      isVisible={isVisible}
-      title={title}
-      icon={icon}
-      iconColor={isDestructive ? 'warning' : 'accent'}
-      hasCloseButton={false}
-      onClose={cancelUnlessBusy}
-      footer={
-        <>
-          <Button {...(isDestructive ? cancelAction : confirmAction)} />
-          <Button
-            {...(isDestructive ? confirmAction : cancelAction)}
-            variant="flat"
-            color={isDestructive ? 'danger' : 'accent'}
-          />
-        </>
-      }
-    >
-      {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
-      {children}
-      {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
-    </BottomSheet>
-  );
+  return {
+    isVisible,
+    title,
+    icon,
+    iconColor: isDestructive ? 'warning' : 'accent',
+    hasCloseButton: false,
+    onClose: cancelUnlessBusy,
+    footer: (
+      <>
+        <Button {...(isDestructive ? cancelAction : confirmAction)} />
+        <Button
+          {...(isDestructive ? confirmAction : cancelAction)}
+          variant="flat"
+          color={isDestructive ? 'danger' : 'accent'}
+        />
+      </>
+    ),
+    children: (
+      <>
+        {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
+        {children}
+        {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+      </>
+    ),
+  };
 }

@@ -1,30 +1,40 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import { BottomSheet, type BottomSheetProps } from '../BottomSheet';
-import { DiscardSheet } from './DiscardSheet';
+import { useDiscardSheet } from './useDiscardSheet';
 
 interface FormSheetProps extends BottomSheetProps {
   isDirty: boolean;
 }
 
-/** A bottom sheet that asks before it closes with unsaved changes. */
-export function FormSheet({
-  isDirty,
-  onClose,
-  children,
-  ...sheetProps
-}: FormSheetProps): ReactElement {
+/**
+ * A bottom sheet that asks before it closes with unsaved changes. The question replaces `children`,
+ * so the caller must hold the form's state.
+ */
+export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  return (
-    <BottomSheet {...sheetProps} onClose={isDirty ? () => setIsConfirming(true) : onClose}>
-      {children}
-      <DiscardSheet
-        isVisible={isConfirming}
-        onCancel={() => setIsConfirming(false)}
-        onConfirm={() => {
-          setIsConfirming(false);
-          onClose();
-        }}
-      />
-    </BottomSheet>
+  const discardSheetProps = useDiscardSheet({
+    isVisible: sheetProps.isVisible,
+    onCancel: () => setIsConfirming(false),
+    onConfirm() {
+      setIsConfirming(false);
+      onClose();
+    },
+  });
+
+  function requestConfirmation(): void {
+    Keyboard.dismiss();
+    setIsConfirming(true);
+  }
+
+  // A notification's link can remove the screen under the sheet.
+  usePreventRemove(isDirty, requestConfirmation);
+
+  // Both share one modal: when two nested ones unmount together, iOS dismisses only the inner one.
+  return isConfirming ? (
+    <BottomSheet {...discardSheetProps} />
+  ) : (
+    <BottomSheet {...sheetProps} onClose={isDirty ? requestConfirmation : onClose} />
   );
 }

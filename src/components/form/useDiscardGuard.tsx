@@ -1,11 +1,12 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { DiscardSheet } from './DiscardSheet';
+import { BottomSheet } from '../BottomSheet';
+import { useDiscardSheet } from './useDiscardSheet';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
-  discardSheet: ReactElement | null;
+  discardSheet: ReactElement;
   /** Call this after a save and before navigating away, so that leaving asks nothing. */
   disableGuard(): void;
 }
@@ -26,17 +27,19 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     }
   });
 
+  const discardSheetProps = useDiscardSheet({
+    isVisible: blockedAction !== null,
+    onCancel: () => setBlockedAction(null),
+    onConfirm() {
+      setBlockedAction(null);
+      if (blockedAction) {
+        navigation.dispatch(blockedAction);
+      }
+    },
+  });
+
   return {
-    discardSheet: blockedAction && (
-      <DiscardSheet
-        isVisible
-        onCancel={() => setBlockedAction(null)}
-        onConfirm={() => {
-          setBlockedAction(null);
-          navigation.dispatch(blockedAction);
-        }}
-      />
-    ),
+    discardSheet: <BottomSheet {...discardSheetProps} />,
     disableGuard: () => {
       isDisabled.current = true;
     },

@@ -1,4 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import '../../i18n';
 import type { DatePickerProps } from '../services';
 import { DatePicker } from './DatePicker';
@@ -11,10 +12,17 @@ function renderPicker(props: Partial<DatePickerProps> = {}) {
   return callbacks;
 }
 
+function confirmDate(date: Date) {
+  fireEvent(screen.root, 'confirm', date);
+  act(() => screen.root.props.modalPropsIOS.onDismiss());
+}
+
+afterEach(() => jest.restoreAllMocks());
+
 test.each([0, 23])('a date picked at hour %i keeps its calendar day', hour => {
   const { onConfirm } = renderPicker();
 
-  fireEvent(screen.root, 'confirm', new Date(2026, 2, 8, hour));
+  confirmDate(new Date(2026, 2, 8, hour));
 
   expect(onConfirm).toHaveBeenCalledWith('2026-03-08');
 });
@@ -22,7 +30,7 @@ test.each([0, 23])('a date picked at hour %i keeps its calendar day', hour => {
 test('confirming an unchanged time returns the same value', () => {
   const { onConfirm } = renderPicker({ mode: 'time', value: '02:30' });
 
-  fireEvent(screen.root, 'confirm', screen.root.props.date);
+  confirmDate(screen.root.props.date);
 
   expect(onConfirm).toHaveBeenCalledWith('02:30');
 });
@@ -39,4 +47,22 @@ test('reports a cancelled picker', () => {
   fireEvent(screen.root, 'cancel');
 
   expect(onCancel).toHaveBeenCalled();
+});
+
+test('on iOS, the picker hides before it reports the date', () => {
+  const { onConfirm } = renderPicker();
+
+  fireEvent(screen.root, 'confirm', new Date(2026, 2, 8));
+
+  expect(screen.root.props.isVisible).toBe(false);
+  expect(onConfirm).not.toHaveBeenCalled();
+});
+
+test('on Android, which has no dismiss event, the date is reported at once', () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const { onConfirm } = renderPicker();
+
+  fireEvent(screen.root, 'confirm', new Date(2026, 2, 8));
+
+  expect(onConfirm).toHaveBeenCalledWith('2026-03-08');
 });

@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import DateTimePickerModal from 'react-native-modal-datetime-picker';
 import { useTheme } from '../../theme';
 import type { DatePickerProps } from '../services';
@@ -14,15 +15,28 @@ export function DatePicker(props: DatePickerProps): ReactElement {
   // The picker discards the user's selection whenever it receives a new Date object.
   const date = useMemo(() => parseValue(mode, value), [mode, value]);
 
+  // On iOS the picker is a modal. A sheet that closes before a modal over it is dismissed stays
+  // presented and blocks every touch, so the value waits here until the picker is gone.
+  const [pendingValue, setPendingValue] = useState<string | null>(null);
+  const confirmValue = Platform.OS === 'ios' ? setPendingValue : props.onConfirm;
+
+  function confirmPendingValue(): void {
+    if (pendingValue !== null) {
+      setPendingValue(null);
+      props.onConfirm(pendingValue);
+    }
+  }
+
   return (
     <DateTimePickerModal
-      isVisible={props.isVisible}
+      isVisible={props.isVisible && pendingValue === null}
       mode={mode}
       date={date}
       minimumDate={minimumDate ? moment(minimumDate).startOf('day').toDate() : undefined}
       maximumDate={maximumDate ? moment(maximumDate).endOf('day').toDate() : undefined}
-      onConfirm={pickedDate => props.onConfirm(moment(pickedDate).format(VALUE_FORMATS[mode]))}
+      onConfirm={pickedDate => confirmValue(moment(pickedDate).format(VALUE_FORMATS[mode]))}
       onCancel={props.onCancel}
+      modalPropsIOS={{ onDismiss: confirmPendingValue }}
       locale={i18n.language}
       confirmTextIOS={t('actions.done')}
       cancelTextIOS={t('actions.cancel')}
