@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { createThemedStyles, textStyles, useTheme } from '../theme';
+import { NumberInput } from '../components/NumberInput';
+import { createThemedStyles, textStyles } from '../theme';
 
 // Below this window width, four digits and their units fit between the buttons only if smaller.
 const MIN_WIDTH_FOR_HERO_SIZE = 380;
@@ -25,7 +26,6 @@ export function DurationPartInput({
   onChange,
 }: DurationPartInputProps): ReactElement {
   const styles = useStyles();
-  const { isDark } = useTheme();
   const { width } = useWindowDimensions();
   // An emptied field counts as 0, but stays empty so that the next digit stands alone.
   const [isEmptied, setIsEmptied] = useState(false);
@@ -40,15 +40,11 @@ export function DurationPartInput({
 
   return (
     <View style={styles.part}>
-      <TextInput
+      <NumberInput
         aria-label={label}
         value={isEmptied && value === 0 ? '' : String(value)}
         onChangeText={changeText}
         onBlur={() => setIsEmptied(false)}
-        inputMode="numeric"
-        enterKeyHint="done"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        selectTextOnFocus
         maxFontSizeMultiplier={1}
         hitSlop={HIT_SLOP}
         style={[

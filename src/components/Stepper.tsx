@@ -1,10 +1,10 @@
-import { useContext, useState, type ReactElement, type Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { MAX_COUNT } from '../domain/limits';
-import { createThemedStyles, textStyles, TOUCH_TARGET, useTheme } from '../theme';
+import { createThemedStyles, textStyles, TOUCH_TARGET } from '../theme';
 import { IconButton } from './IconButton';
-import { FocusedInputContext } from './KeyboardScrollView';
+import { NumberInput } from './NumberInput';
 
 // Three digits fit at a font scale of 1.
 const INPUT_WIDTH = 56;
@@ -34,9 +34,7 @@ export function Stepper({
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const focusedInput = useContext(FocusedInputContext);
   // Text that is empty or below `min` stays visible, because more digits may follow.
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
   const currentValue = value ?? min;
@@ -65,25 +63,14 @@ export function Stepper({
         isDisabled={isDisabled || currentValue <= min}
         onPress={() => changeValue(currentValue - 1)}
       />
-      <TextInput
+      <NumberInput
         ref={ref}
         aria-label={label}
         value={incompleteText ?? String(value ?? '')}
         placeholder="–"
-        placeholderTextColor={colors.textMuted}
         onChangeText={changeText}
-        onFocus={event => {
-          focusedInput.current = event.currentTarget;
-        }}
-        onBlur={() => {
-          focusedInput.current = null;
-          setIncompleteText(null);
-        }}
+        onBlur={() => setIncompleteText(null)}
         readOnly={isDisabled}
-        inputMode="numeric"
-        enterKeyHint="done"
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        selectTextOnFocus
         maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         style={[
           textStyles.statistic,
