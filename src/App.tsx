@@ -1,8 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { ToastHost } from './components/ToastHost';
+import { i18n } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { LaunchScreen } from './navigation/LaunchScreen';
 import { ServicesContext } from './platform/ServicesContext';
@@ -21,7 +23,10 @@ export function App({ services }: { services: Services }): ReactElement {
     <ServicesContext value={services}>
       <Provider store={store}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ThemedApp />
+          {/* Metro evaluates a module on first use, and i18n must exist for the first render. */}
+          <I18nextProvider i18n={i18n}>
+            <ThemedApp />
+          </I18nextProvider>
         </SafeAreaProvider>
       </Provider>
     </ServicesContext>
