@@ -39,7 +39,8 @@ function SyncButton({
   useEffect(() => {
     if (label !== announcedLabel.current) {
       announcedLabel.current = label;
-      AccessibilityInfo.announceForAccessibility(label);
+      // Without `queue`, VoiceOver cuts off the toast of the save that changed the label.
+      AccessibilityInfo.announceForAccessibilityWithOptions(label, { queue: true });
     }
   }, [label]);
 

@@ -88,7 +88,13 @@ export function ListRow({
 
   if (!onPress) {
     return (
-      <View style={styles.row} role="group" {...accessibilityProps}>
+      // VoiceOver ignores the label of a view that is not `accessible`.
+      <View
+        accessible={Boolean(accessibilityProps['aria-label'])}
+        style={styles.row}
+        role="group"
+        {...accessibilityProps}
+      >
         {content}
       </View>
     );

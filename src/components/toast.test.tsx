@@ -19,7 +19,10 @@ test('a toast is announced to screen readers', async () => {
 
   await act(async () => showSuccessToast('Entry saved'));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Entry saved');
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+    'Entry saved',
+    { queue: true },
+  );
 });
 
 test('Undo can be pressed only once', async () => {

@@ -26,7 +26,7 @@ function presentToast(toast: ToastShowParams): void {
 }
 
 function showToast(message: string, options: ToastShowParams): void {
-  AccessibilityInfo.announceForAccessibility(message);
+  AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
   presentToast({ text1: message, ...options });
 }
 
