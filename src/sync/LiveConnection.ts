@@ -42,6 +42,8 @@ export class LiveConnection implements MessageChannel {
   disconnect(): void {
     clearTimeout(this.reconnectTimer);
     if (this.socket) {
+      // Android does not close a socket that is still connecting, so it can open later.
+      this.socket.onopen = null;
       this.socket.onmessage = null;
       this.socket.onclose = null;
       this.socket.close();
