@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { TestPhone } from '../../test/TestPhone';
 import { buildLogEntry } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
@@ -42,4 +42,32 @@ test('Retry completes a first sync that failed', async () => {
   await pressButton('Retry');
 
   expect(await screen.findByText('2 h')).toBeOnTheScreen();
+});
+
+test('a link to a report offers no form until the first sync has ended', async () => {
+  const { services } = await signInWithoutSync();
+  services.links.initialUrl = 'sheaf://report/2026-03';
+
+  launchApp(services);
+
+  await screen.findByRole('button', { name: 'Close' });
+  expect(await screen.findByText('Your records haven’t arrived yet')).toBeVisible();
+});
+
+test('the widget shows no hours until the first sync has ended', async () => {
+  const { services } = await signInWithoutSync();
+
+  await services.widget.placeWidget(services);
+
+  expect(services.widget.content).toEqual({ status: 'unavailable' });
+});
+
+test('the widget shows the hours once the first sync has ended', async () => {
+  const { server, services } = await signInWithoutSync();
+  await services.widget.placeWidget(services);
+  server.failure = null;
+
+  launchApp(services);
+
+  await waitFor(() => expect(services.widget.content).toMatchObject({ totalMinutes: 120 }));
 });

@@ -20,6 +20,7 @@ import type { CalendarDate, LogEntry } from '../domain/records';
 import { getAssignedRole } from '../domain/roles';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useGetDayTotalsQuery } from '../state/logEntryEndpoints';
+import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { CreditField } from './CreditField';
 import { DateChips } from './DateChips';
 import { DeleteEntryButton } from './DeleteEntryButton';
@@ -49,17 +50,27 @@ export function LogEntryForm({
 }: LogEntryFormProps): ReactElement {
   const { t } = useTranslation(['log', 'common']);
   const navigation = useNavigation();
+  const isFirstSyncPending = useIsFirstSyncPending();
   const [id] = useState(() => storedEntry?.id ?? createUuid());
   const form = useForm<LogEntryValues>({
     defaultValues: toFormValues(storedEntry ?? { date: initialDate, minutes: timerMinutes }),
   });
-  const { control, formState, getFieldState, trigger } = form;
+  const { control, formState, getFieldState, resetField, trigger } = form;
   const [date, isCredit] = useWatch({ control, name: ['date', 'isCredit'] });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
   const dayTotals: DayTotals = useGetDayTotalsQuery(
     { date, excludedEntryId: id },
     { selectFromResult: result => result.currentData ?? EMPTY_DAY },
   );
+
+  // The widget's "+" returns to a form that is already open, which can be from an earlier day.
+  const isDateOutdated =
+    !storedEntry && !formState.isDirty && formState.defaultValues?.date !== initialDate;
+  useEffect(() => {
+    if (isDateOutdated) {
+      resetField('date', { defaultValue: initialDate });
+    }
+  }, [isDateOutdated, initialDate, resetField]);
 
   // An error about the 24-hour limit must not outlive the date that it was about.
   useEffect(() => {
@@ -101,7 +112,7 @@ export function LogEntryForm({
       }
       footer={
         <>
-          {!lockedMonth && (
+          {!lockedMonth && !isFirstSyncPending && (
             <MonthPreview control={control} input={input} storedEntry={storedEntry} />
           )}
           <SaveEntryButton

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLogEntry, buildReport, buildVisit } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, pressControl, typeInto } from '../../test/screenActions';
@@ -26,6 +26,23 @@ test('a new entry is dated today on the phone', async () => {
       { date: '2026-04-03', minutes: 120 },
     ]),
   );
+});
+
+test('an untouched form moves to the new day at midnight', async () => {
+  const { services } = await openNewEntry({ now: '2026-04-01T03:59:00.000Z' });
+
+  await act(async () => services.clock.setNow('2026-04-01T04:00:00.000Z'));
+
+  expect(screen.getByRole('radio', { name: 'Today' })).toBeChecked();
+});
+
+test('a form that was filled in before midnight keeps its date', async () => {
+  const { services } = await openNewEntry({ now: '2026-04-01T03:59:00.000Z' });
+  await pressControl('radio', '2 h');
+
+  await act(async () => services.clock.setNow('2026-04-01T04:00:00.000Z'));
+
+  expect(screen.getByRole('radio', { name: 'Yesterday' })).toBeChecked();
 });
 
 test('another day can be picked', async () => {

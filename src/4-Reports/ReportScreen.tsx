@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ErrorState } from '../components/ErrorState';
+import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { FormScreen } from '../components/FormScreen';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useMonthSummary } from '../state/monthSummaryHooks';
+import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { ReportForm } from './ReportForm';
 import { SubmittedReportView } from './SubmittedReportView';
 import { UpcomingReportView } from './UpcomingReportView';
@@ -13,7 +15,16 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   const { month, participated } = route.params;
   const { t } = useTranslation();
   const { data: summary, error, refetch } = useMonthSummary(month);
+  const isFirstSyncPending = useIsFirstSyncPending();
 
+  // A notification can open this screen while the prefill would come from part of the log.
+  if (isFirstSyncPending) {
+    return (
+      <FormScreen title={t('titles.monthlyReport')}>
+        <FirstSyncProgress />
+      </FormScreen>
+    );
+  }
   if (!summary) {
     return (
       <FormScreen title={t('titles.monthlyReport')}>

@@ -11,6 +11,7 @@ export function startWidgetUpdates(): AppThunk<Unsubscribe> {
     dispatch(
       addLocalDataListener({
         tables: ['logEntries', 'reports', 'monthSettings'],
+        selectors: [state => state.sync.lastSyncedAt !== null],
         effect: () => dispatch(updateWidget()),
       }),
     );
@@ -18,7 +19,7 @@ export function startWidgetUpdates(): AppThunk<Unsubscribe> {
 
 function updateWidget(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, context) => {
-    const { clock, widget } = context.services;
+    const { widget } = context.services;
     if (!(await widget.isPlaced())) {
       return;
     }
@@ -28,7 +29,7 @@ function updateWidget(): AppThunk<Promise<void>> {
       case 'startupFailed':
         return widget.drawContent({ status: 'unavailable' });
       case 'signedIn':
-        return widget.drawContent(await readWidgetContent(getDatabase(context), clock));
+        return widget.drawContent(await readWidgetContent(getDatabase(context), context.services));
       default:
         return widget.drawContent({ status: 'signedOut' });
     }

@@ -7,13 +7,21 @@ import {
 import { getCurrentMonthSummary } from '../database/monthRepository';
 import { findProfile } from '../database/profileRepository';
 import { applyLanguage } from '../i18n';
-import type { Clock, Services, WidgetContent } from '../platform/services';
+import type { Services, WidgetContent } from '../platform/services';
 import { readSettings } from '../state/settingsSlice';
+import { readLastSyncedAt } from '../sync/pullCursor';
 
 export type WidgetServices = StorageServices &
   Pick<Services, 'clock' | 'deviceLocale' | 'settingsStorage'>;
 
-export function readWidgetContent(database: Database, clock: Clock): Promise<WidgetContent> {
+export async function readWidgetContent(
+  database: Database,
+  { clock, settingsStorage }: WidgetServices,
+): Promise<WidgetContent> {
+  // Until the first sync ends, the database holds only part of the month's hours.
+  if ((await readLastSyncedAt(settingsStorage)) === null) {
+    return { status: 'unavailable' };
+  }
   return database.runQuery<WidgetContent>(async transaction => {
     const profile = await findProfile(transaction);
     if (!profile?.member.active) {
@@ -33,7 +41,7 @@ export async function loadContentWithoutApp(services: WidgetServices): Promise<W
     const token = await readSecret(services.keystore, 'sessionToken');
     // A running app shares this connection, so it is never closed here.
     const database = token ? await openExistingDatabase(services) : null;
-    return database ? await readWidgetContent(database, services.clock) : { status: 'signedOut' };
+    return database ? await readWidgetContent(database, services) : { status: 'signedOut' };
   } catch (error) {
     // The previous image could show another month's hours, so the failure replaces it.
     console.error(error);
