@@ -51,3 +51,14 @@ test('keeps the changes when the server cannot be reached', async () => {
   expect(await screen.findByText(/can’t reach the server/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Congregation name')).toHaveDisplayValue('Lakeside');
 });
+
+test("keeps another secretary's change to a field that was not edited", async () => {
+  const { server } = await openSettings();
+  await typeInto('Congregation name', 'Lakeside');
+  server.congregation = { ...server.congregation, deadlineDay: 6 };
+
+  await pressButton('Save');
+
+  await screen.findByText(/Lakeside · K7M2QD/);
+  expect(server.congregation.deadlineDay).toBe(6);
+});

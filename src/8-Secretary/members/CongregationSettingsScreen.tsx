@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
@@ -10,6 +10,7 @@ import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { showSuccessToast } from '../../components/toast';
 import { getCongregationDate, getDeadlineDate, getNextDueMonth } from '../../domain/deadlines';
+import { getChangedFields } from '../../domain/edits';
 import { MAX_DEADLINE_DAY, MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { Congregation } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
@@ -29,9 +30,8 @@ export function CongregationSettingsScreen({
   const { formatDate, formatMonth } = useFormatters();
   const { congregation } = useProfile();
   const { name, deadlineDay, timezone } = congregation;
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: { name, deadlineDay, timezone },
-  });
+  const [initial] = useState({ name, deadlineDay, timezone });
+  const { control, formState, handleSubmit } = useForm({ defaultValues: initial });
   const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
   const [updateCongregation, { error: saveError }] = useUpdateCongregationMutation();
 
@@ -40,7 +40,7 @@ export function CongregationSettingsScreen({
   const dueDate = getDeadlineDate(dueMonth, { ...congregation, deadlineDay: chosenDay });
 
   async function saveCongregation(values: CongregationValues): Promise<void> {
-    const { error } = await updateCongregation(values);
+    const { error } = await updateCongregation(getChangedFields({ initial, edited: values }));
     if (error) {
       return;
     }
