@@ -36,7 +36,10 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
       );
       showSuccessToast(t('password.saved'));
       disableGuard();
-      navigation.goBack();
+      // The form can be left while the request is pending.
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
     } catch (error) {
       const field = toFailure(error).code === 'wrong_password' ? 'currentPassword' : 'root';
       setError(field, { message: getErrorMessage(error) });
