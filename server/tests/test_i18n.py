@@ -3,10 +3,11 @@ from fnmatch import fnmatchcase
 
 import pytest
 
+from sheaf.domain.enums import Language
 from sheaf.i18n import LOCALES_DIRECTORY, format_month_name, load_catalog, translate_text
 
 PACKAGE_DIRECTORY = LOCALES_DIRECTORY.parent.parent
-TRANSLATED_LANGUAGES = ["es", "pt", "fr", "de"]
+TRANSLATED_LANGUAGES = [language for language in Language if language != Language.EN]
 PLACEHOLDER = re.compile(r"\{[^}]*\}")
 
 
