@@ -36,6 +36,8 @@ from sheaf.sync.router import router as sync_router
 from sheaf.talks.router import router as talks_router
 
 ROUTERS = (
+    # Routers are matched in order, and most requests are syncs.
+    sync_router,
     account_router,
     admin_reports_router,
     auth_router,
@@ -49,7 +51,6 @@ ROUTERS = (
     notifications_router,
     photos_router,
     reports_router,
-    sync_router,
     talks_router,
 )
 

@@ -1,4 +1,7 @@
-"""Dependency aliases for routes. The providers are async so that they skip the thread pool."""
+"""Dependency aliases for routes. The providers are async so that they skip the thread pool.
+
+They call `get_context` directly, because FastAPI resolves a nested dependency anew at each use.
+"""
 
 from collections.abc import AsyncIterator
 from datetime import datetime
@@ -19,8 +22,9 @@ async def get_context(connection: HTTPConnection) -> AppContext:
 Context = Annotated[AppContext, Depends(get_context)]
 
 
-async def get_database(context: Context) -> AsyncIterator[AsyncSession]:
+async def get_database(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
     """Yield the request's transaction, which commits on return and rolls back on an exception."""
+    context = await get_context(connection)
     async with context.session_factory() as database:
         yield database
         await database.commit()
@@ -30,8 +34,8 @@ async def get_database(context: Context) -> AsyncIterator[AsyncSession]:
 Database = Annotated[AsyncSession, Depends(get_database, scope="function")]
 
 
-async def get_current_time(context: Context) -> datetime:
-    return context.clock.now()
+async def get_current_time(connection: HTTPConnection) -> datetime:
+    return (await get_context(connection)).clock.now()
 
 
 Now = Annotated[datetime, Depends(get_current_time)]

@@ -3,11 +3,12 @@
 from typing import Annotated
 
 from fastapi import Depends
+from fastapi.requests import HTTPConnection
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 
 from sheaf import models
 from sheaf.auth.sessions import load_session
-from sheaf.dependencies import Context, Database
+from sheaf.dependencies import Database, get_context
 from sheaf.domain.enums import Role
 from sheaf.errors import ErrorCode, ForbiddenError, UnauthorizedError, describe_errors
 from sheaf.notifications.changes import set_origin_session
@@ -21,10 +22,11 @@ BearerCredentials = Annotated[
 
 
 async def get_current_session(
-    credentials: BearerCredentials, database: Database, context: Context
+    credentials: BearerCredentials, database: Database, connection: HTTPConnection
 ) -> models.MemberSession:
     if credentials is None:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The bearer token is missing.")
+    context = await get_context(connection)
     session = await load_session(
         database, credentials.credentials, context.settings.token_secret, context.clock.now()
     )

@@ -1,6 +1,7 @@
 """Session tokens: a signed JWT that names a revocable row in `sessions`."""
 
 from datetime import datetime, timedelta
+from functools import lru_cache
 from uuid import UUID, uuid4
 
 import jwt
@@ -16,6 +17,7 @@ from sheaf.notifications.changes import MemberChannel, notify_members
 
 SESSION_LIFETIME = timedelta(days=180)
 TOKEN_ALGORITHM = "HS256"
+VERIFIED_TOKEN_CACHE_SIZE = 4096
 
 # PyJWT would compare `exp` with the system time; `load_session` uses the injected clock.
 _jwt_codec = jwt.PyJWT(
@@ -59,20 +61,29 @@ def create_session(
     return _jwt_codec.encode(claims, load_signing_key(token_secret), TOKEN_ALGORITHM)
 
 
-async def load_session(
-    database: AsyncSession, token: str, token_secret: SecretStr, now: datetime
-) -> models.MemberSession:
-    """Return the session of `token` with its member, account and congregation, in one query."""
+@lru_cache(maxsize=VERIFIED_TOKEN_CACHE_SIZE)
+def verify_token(token: str, token_secret: SecretStr) -> tuple[UUID, UUID]:
+    """Check the signature and return the member id and the session id.
+
+    The result can be cached because expiry and revocation are read from the session's row.
+    """
     try:
         claims = _jwt_codec.decode(token, load_signing_key(token_secret), [TOKEN_ALGORITHM])
     except jwt.InvalidTokenError:
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token is invalid.") from None
+    return UUID(claims["sub"]), UUID(claims["jti"])
 
-    session = await database.scalar(_SELECT_SESSION, {"session_id": UUID(claims["jti"])})
+
+async def load_session(
+    database: AsyncSession, token: str, token_secret: SecretStr, now: datetime
+) -> models.MemberSession:
+    """Return the session of `token` with its member, account and congregation, in one query."""
+    member_id, session_id = verify_token(token, token_secret)
+    session = await database.scalar(_SELECT_SESSION, {"session_id": session_id})
     if session is not None and now < session.expires_at:
         return session
 
-    has_deletion_request = exists().where(models.DeletionRequest.member_id == UUID(claims["sub"]))
+    has_deletion_request = exists().where(models.DeletionRequest.member_id == member_id)
     if await database.scalar(select(has_deletion_request)):
         raise UnauthorizedError(ErrorCode.MEMBER_DELETED, "The member's data is deleted.")
     raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The token is expired or revoked.")
