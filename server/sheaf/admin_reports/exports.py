@@ -1,6 +1,6 @@
 """Lays out reports and member records as CSV files in the secretary's language."""
 
-from collections.abc import Iterable, Iterator, Sequence
+from collections.abc import AsyncIterable, Iterable, Iterator, Sequence
 
 from sheaf.admin_reports.schemas import AdminReportsResponse, MemberRecord, ReceivedReport
 from sheaf.csv_export import CsvCell, write_csv
@@ -45,8 +45,12 @@ def export_month(overview: AdminReportsResponse, language: Language, timezone: s
     return write_table(REPORT_COLUMNS, build_month_rows(overview, language, timezone), language)
 
 
-def export_records(records: Iterable[MemberRecord], language: Language) -> bytes:
-    rows = (row for record in records for row in build_record_rows(record, language))
+def export_record(record: MemberRecord, language: Language) -> bytes:
+    return write_table(RECORD_COLUMNS, build_record_rows(record, language), language)
+
+
+async def export_records(records: AsyncIterable[MemberRecord], language: Language) -> bytes:
+    rows = [row async for record in records for row in build_record_rows(record, language)]
     return write_table(RECORD_COLUMNS, rows, language)
 
 

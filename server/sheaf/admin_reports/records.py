@@ -1,6 +1,6 @@
 """A member's service year, with each report in its own month wherever it was counted."""
 
-from collections.abc import Sequence
+from collections.abc import AsyncIterator, Sequence
 from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -17,6 +17,9 @@ from sheaf.domain.roles import get_report_role
 from sheaf.members.service import list_members
 from sheaf.reports.service import load_assistant_months
 
+# Bounds the memory of an export, and the time for which it blocks the event loop.
+MEMBER_BATCH_SIZE = 100
+
 
 async def get_member_record(
     database: AsyncSession, member: models.Member, service_year: int
@@ -25,17 +28,17 @@ async def get_member_record(
     return record
 
 
-async def list_member_records(
+async def iterate_member_records(
     database: AsyncSession, congregation_id: UUID, service_year: int
-) -> list[MemberRecord]:
-    """Return the records of active members, and of removed ones who reported in `service_year`."""
-    members = await list_members(database, congregation_id)
-    records = await build_records(database, congregation_id, members, service_year)
-    return [
-        record
-        for member, record in zip(members, records, strict=True)
-        if member.active or any(row.report for row in record.months)
-    ]
+) -> AsyncIterator[MemberRecord]:
+    """Yield the records of active members, and of removed ones who reported in `service_year`."""
+    all_members = await list_members(database, congregation_id)
+    for offset in range(0, len(all_members), MEMBER_BATCH_SIZE):
+        members = all_members[offset : offset + MEMBER_BATCH_SIZE]
+        records = await build_records(database, congregation_id, members, service_year)
+        for member, record in zip(members, records, strict=True):
+            if member.active or any(row.report for row in record.months):
+                yield record
 
 
 async def build_records(

@@ -123,7 +123,7 @@ async def export_member_record(
     """Export one member's service year."""
     member = await get_member_for_update(database, secretary.congregation_id, id)
     record = await records.get_member_record(database, member, service_year)
-    return create_csv_response(exports.export_records([record], secretary.language))
+    return create_csv_response(exports.export_record(record, secretary.language))
 
 
 @router.get("/records.csv", response_class=Response, responses={200: CSV_CONTENT})
@@ -131,7 +131,5 @@ async def export_member_records(
     service_year: ServiceYear, secretary: CurrentSecretary, database: Database
 ) -> Response:
     """Export every member's service year."""
-    all_records = await records.list_member_records(
-        database, secretary.congregation_id, service_year
-    )
-    return create_csv_response(exports.export_records(all_records, secretary.language))
+    all_records = records.iterate_member_records(database, secretary.congregation_id, service_year)
+    return create_csv_response(await exports.export_records(all_records, secretary.language))

@@ -65,3 +65,13 @@ async def test_all_records_include_removed_members_who_reported(
     lines = await get_lines(secretary_client, "/admin/records.csv?serviceYear=2025")
 
     assert {line.split(",")[0] for line in lines[1:]} == {"Ben", secretary.display_name}
+
+
+async def test_all_records_are_the_same_in_batches(secretary_client, regular, factory, monkeypatch):
+    path = "/admin/records.csv?serviceYear=2025"
+    await factory.create_report(regular)
+    expected = await get_lines(secretary_client, path)
+
+    monkeypatch.setattr("sheaf.admin_reports.records.MEMBER_BATCH_SIZE", 1)
+
+    assert await get_lines(secretary_client, path) == expected
