@@ -12,14 +12,15 @@ from sheaf.errors import ErrorCode
 from sheaf.sync.batch import Batch
 from sheaf.sync.records import MINUTES_PER_DAY, LogEntry
 
+_columns = models.LogEntry.__table__.c
 _SELECT_DAILY_MINUTES = (
-    select(models.LogEntry.date, func.sum(models.LogEntry.minutes))
+    select(_columns.date, func.sum(_columns.minutes))
     .where(
-        models.LogEntry.member_id == bindparam("member_id"),
-        models.LogEntry.date == any_(bindparam("dates")),
-        ~models.LogEntry.deleted,
+        _columns.member_id == bindparam("member_id"),
+        _columns.date == any_(bindparam("dates")),
+        ~_columns.deleted,
     )
-    .group_by(models.LogEntry.date)
+    .group_by(_columns.date)
 )
 
 
