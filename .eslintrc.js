@@ -41,6 +41,7 @@ const NATIVE_MODULES = [
   'react-native-modal-datetime-picker',
   'react-native-notifications',
   'react-native-notify-kit',
+  'react-native-permissions',
   'react-native-share',
 ];
 

@@ -1,4 +1,5 @@
 import { type Asset, launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { request, RESULTS } from 'react-native-permissions';
 import { storedFiles } from '../../../test/fakeReactNativeFs';
 import { photoPicker } from './photoPicker';
 
@@ -7,6 +8,8 @@ jest.mock('react-native-image-picker', () => ({
   launchCamera: jest.fn(),
   launchImageLibrary: jest.fn(),
 }));
+
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
 function stubLibraryPhoto(overrides: Asset = {}) {
   storedFiles.set('/caches/photo.jpg', 'cGhvdG8=');
@@ -32,6 +35,12 @@ test('refuses a photo that the picker failed to resize', async () => {
   stubLibraryPhoto({ width: 3000, height: 4000 });
 
   expect(await photoPicker.pickPhoto('library')).toEqual({ status: 'tooLarge' });
+});
+
+test('reports a camera that iOS has denied', async () => {
+  jest.mocked(request).mockResolvedValueOnce(RESULTS.BLOCKED);
+
+  expect(await photoPicker.pickPhoto('camera')).toEqual({ status: 'denied' });
 });
 
 test.each([

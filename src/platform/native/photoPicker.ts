@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import {
   type Asset,
   type ErrorCode,
@@ -5,6 +6,7 @@ import {
   launchImageLibrary,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { MAX_PHOTO_DIMENSION } from '../../domain/limits';
 import type { PhotoPicker, PhotoPickResult } from '../services';
 import { convertFileUriToPath, deletePath } from './fileSystem';
@@ -27,6 +29,9 @@ const ERROR_RESULTS: Record<ErrorCode, PhotoPickResult> = {
 
 export const photoPicker: PhotoPicker = {
   async pickPhoto(source) {
+    if (source === 'camera' && (await isCameraDenied())) {
+      return { status: 'denied' };
+    }
     const launchPicker = source === 'camera' ? launchCamera : launchImageLibrary;
     const { didCancel, errorCode, assets } = await launchPicker(OPTIONS);
     if (didCancel) {
@@ -41,6 +46,14 @@ export const photoPicker: PhotoPicker = {
     return convertAsset(asset);
   },
 };
+
+/**
+ * Prompts on first use. On iOS the picker never checks this permission, and opens a black camera
+ * without it. Android's camera app needs none.
+ */
+async function isCameraDenied(): Promise<boolean> {
+  return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED;
+}
 
 function convertAsset({ base64, width = 0, height = 0 }: Asset): PhotoPickResult {
   // Android returns the original image when resizing fails.
