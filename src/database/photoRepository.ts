@@ -27,6 +27,16 @@ export async function setPhotoSyncState(
   await db.update(photos).set({ syncState, rejectionCode }).where(eq(photos.id, id));
 }
 
+/** Queues another upload. The server deletes a replaced photo, and a later edit can restore its id. */
+export async function markPhotosPending({ db }: Transaction, ids: string[]): Promise<void> {
+  if (ids.length > 0) {
+    await db
+      .update(photos)
+      .set({ syncState: 'pending' })
+      .where(and(inArray(photos.id, ids), eq(photos.syncState, 'synced')));
+  }
+}
+
 export async function deletePhoto({ db }: Transaction, id: string): Promise<void> {
   await db.delete(photos).where(eq(photos.id, id));
 }

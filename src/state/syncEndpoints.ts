@@ -29,7 +29,7 @@ function discardRecord(reference: RecordReference): AppThunk<Promise<void>> {
   };
 }
 
-/** The contact must drop its reference too, or every phone would keep requesting the photo. */
+/** The contact must drop its reference too, or every phone would keep waiting for the photo. */
 const discardPhoto = writeDatabase(['contacts', 'photos'], (transaction, id: string, { now }) =>
   removeContactPhoto(transaction, id, now),
 );

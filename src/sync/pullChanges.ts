@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/schemas';
+import { listMissingPhotoIds, markPhotosPending } from '../database/photoRepository';
 import { findProfile, saveProfile } from '../database/profileRepository';
 import { savePulledRecords } from '../database/syncRepository';
 import type { Profile } from '../domain/records';
@@ -8,7 +9,7 @@ import { readPullCursor, savePullCursor } from './pullCursor';
 
 type Page = Schemas['PullResponse'];
 
-export async function pullChanges(context: SyncContext): Promise<void> {
+export async function pullChanges(context: SyncContext): Promise<Pick<Page, 'missingPhotoIds'>> {
   const { database, settingsStorage } = context;
   const changedTypes = new Set<RecordType>();
   try {
@@ -22,6 +23,7 @@ export async function pullChanges(context: SyncContext): Promise<void> {
       await savePullCursor(settingsStorage, page.nextSince);
       context.onPagePulled(countRecords(page));
     } while (page.hasMore);
+    return { missingPhotoIds: page.missingPhotoIds };
   } finally {
     // Reported once for all pages, so that screens do not reload during a long first sync.
     if (changedTypes.size > 0) {
@@ -30,9 +32,16 @@ export async function pullChanges(context: SyncContext): Promise<void> {
   }
 }
 
-async function fetchNextPage({ api, settingsStorage, signal }: SyncContext): Promise<Page> {
+async function fetchNextPage({
+  api,
+  database,
+  settingsStorage,
+  signal,
+}: SyncContext): Promise<Page> {
   const since = await readPullCursor(settingsStorage);
-  const response = await api.get<Page>('/sync/pull', { params: { since }, signal });
+  const lacksPhoto = (await database.runQuery(listMissingPhotoIds)).length > 0;
+  const params = lacksPhoto ? { since, checkPhotos: true } : { since };
+  const response = await api.get<Page>('/sync/pull', { params, signal });
   return response.data;
 }
 
@@ -43,6 +52,7 @@ async function savePage(database: SyncContext['database'], page: Page): Promise<
     for (const type of types) {
       await savePulledRecords(transaction, type, page[type]);
     }
+    await markPhotosPending(transaction, page.missingPhotoIds);
   });
   return types;
 }

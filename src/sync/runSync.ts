@@ -13,9 +13,9 @@ import { syncPhotos } from './syncPhotos';
 /** Runs one cycle. If it rejects, whatever the server has not answered is still pending. */
 export async function runSync(context: SyncContext): Promise<void> {
   await pushChanges(context);
-  await pullChanges(context);
+  const { missingPhotoIds } = await pullChanges(context);
   await context.onPullCompleted();
-  await syncPhotos(context);
+  await syncPhotos(context, missingPhotoIds);
 }
 
 async function pushChanges(context: SyncContext): Promise<void> {

@@ -4,7 +4,7 @@ import { buildContact, buildLogEntry } from '../../test/builders';
 import { listPhotos, PHOTO_BASE64, saveContactWithPhoto } from '../../test/photos';
 import { buildErrorResponse } from '../../test/server/routes';
 import { startServer } from '../../test/startServer';
-import { deleteContact } from '../database/contactRepository';
+import { deleteContact, removeContactPhoto } from '../database/contactRepository';
 import { syncEndpoints } from '../state/syncEndpoints';
 
 const { discardRecord, retryRecord } = syncEndpoints.endpoints;
@@ -61,6 +61,31 @@ test('a photo that the server does not have yet is no sync failure', async () =>
   const phone = await signInPhone(server);
 
   expect(phone.store.getState().sync.failure).toBeNull();
+});
+
+test('a photo that the server does not have costs no request', async () => {
+  const server = await startServer({ contacts: [buildContact({ photoId: 'not-uploaded' })] });
+  const phone = await signInPhone(server);
+  server.requestLog.length = 0;
+
+  await phone.runSync();
+
+  expect(server.requestLog).toEqual(['GET /sync/pull']);
+});
+
+test('a removed photo is uploaded again when a later edit restores its id', async () => {
+  const { server, phone, contact } = await createPhoneWithPendingPhoto();
+  await phone.runSync();
+  const secondPhone = await signInPhone(server);
+  await secondPhone.runWrite(removeContactPhoto, contact.photoId);
+  await secondPhone.runSync();
+  server.photos.delete(contact.photoId);
+  phone.services.clock.setNow('2026-12-01T12:00:00.000Z');
+  await phone.saveRecord('contacts', { ...contact, status: 'study' });
+
+  await phone.runSync();
+
+  expect(server.photos.has(contact.photoId)).toBe(true);
 });
 
 test('a second phone deletes the photo of a deleted contact', async () => {

@@ -17,11 +17,15 @@ const TRANSFER_TIMEOUT_MS = 60_000;
 const TEMPORARY_FAILURE_CODES = ['timeout', 'no_connection', 'server_error', 'contact_not_found'];
 
 /** A temporary failure rejects only after the other photos were tried, to schedule a retry. */
-export async function syncPhotos(context: SyncContext): Promise<void> {
+export async function syncPhotos(
+  context: SyncContext,
+  idsMissingOnServer: string[],
+): Promise<void> {
   const { database, signal } = context;
   await database.runTransaction(deleteUnreferencedPhotos);
   const uploadIds = await database.runQuery(listUploadablePhotoIds);
-  const downloadIds = await database.runQuery(listMissingPhotoIds);
+  const idsMissingOnPhone = await database.runQuery(listMissingPhotoIds);
+  const downloadIds = idsMissingOnPhone.filter(id => !idsMissingOnServer.includes(id));
 
   let temporaryFailure: AppError | undefined;
   for (const id of [...uploadIds, ...downloadIds]) {
@@ -87,7 +91,7 @@ async function downloadPhoto(context: SyncContext, id: string): Promise<void> {
   }
 }
 
-/** Resolves null until the other phone's upload ends, which the server announces over `/ws`. */
+/** Resolves null if the server no longer holds the photo. */
 async function fetchPhoto({ api, signal }: SyncContext, id: string): Promise<string | null> {
   try {
     return await downloadBase64(api, `/photos/${id}`, { signal, timeout: TRANSFER_TIMEOUT_MS });

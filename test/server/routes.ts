@@ -76,7 +76,11 @@ function addMemberRoutes(app: Hono, server: InMemoryServer): void {
   app.post('/sync/push', async context => context.json(pushRecords(server.records, await context.req.json())));
   app.get('/sync/pull', context => {
     const page = server.records.readPage(Number(context.req.query('since')), server.pageSize);
-    const body: Schemas['PullResponse'] = { ...page, member: server.member, congregation: server.congregation };
+    const shouldCheckPhotos = context.req.query('checkPhotos') === 'true' || page.contacts.length > 0;
+    const photoIds = server.records.listRecords('contacts').flatMap(contact => contact.photoId ?? []);
+    const missingPhotoIds = shouldCheckPhotos ? photoIds.filter(id => !server.photos.has(id)) : [];
+    const { member, congregation } = server;
+    const body: Schemas['PullResponse'] = { ...page, missingPhotoIds, member, congregation };
     return context.json(body);
   });
   app.post('/reports', async context => {

@@ -1,6 +1,6 @@
 import asyncio
 from concurrent.futures import ThreadPoolExecutor
-from typing import BinaryIO
+from typing import BinaryIO, cast
 from uuid import UUID
 
 from sqlalchemy import delete, exists, select
@@ -54,6 +54,16 @@ async def load_photo(database: AsyncSession, member_id: UUID, photo_id: UUID) ->
     if content is None:
         raise NotFoundError(ErrorCode.NOT_FOUND, "The caller has no photo with this id.")
     return content
+
+
+async def list_missing_photo_ids(database: AsyncSession, member_id: UUID) -> list[UUID]:
+    """List the photos that the member's contacts reference and the server does not hold."""
+    photo_id = models.Contact.photo_id
+    is_stored = exists().where(models.Photo.member_id == member_id, models.Photo.id == photo_id)
+    photo_ids = await database.scalars(
+        select(photo_id).filter_by(member_id=member_id).where(photo_id.is_not(None), ~is_stored)
+    )
+    return cast(list[UUID], photo_ids.all())
 
 
 async def delete_unreferenced_photos(database: AsyncSession, member_id: UUID) -> None:

@@ -14,6 +14,7 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf import models
+from sheaf.photos.service import list_missing_photo_ids
 from sheaf.sync.schemas import PullResponse
 from sheaf.sync.tables import fetch_rows
 
@@ -77,7 +78,9 @@ _ROW_QUERIES = {table.name: build_row_query(table) for table in SYNCED_TABLES}
 _SUMMARY_QUERY = build_summary_query()
 
 
-async def load_page(database: AsyncSession, member: models.Member, since: int) -> PullResponse:
+async def load_page(
+    database: AsyncSession, member: models.Member, since: int, *, check_photos: bool
+) -> PullResponse:
     # Authentication read this value, so every write up to it was committed before the queries.
     last_timestamp = member.congregation.last_sync_timestamp
     parameters = {"member_id": member.id, "congregation_id": member.congregation_id, "since": since}
@@ -102,9 +105,14 @@ async def load_page(database: AsyncSession, member: models.Member, since: int) -
             database, _ROW_QUERIES[name], {**parameters, "until": next_since}
         )
 
+    missing_photo_ids = []
+    if check_photos or records["contacts"]:
+        missing_photo_ids = await list_missing_photo_ids(database, member.id)
+
     return PullResponse.model_validate(
         {
             **records,
+            "missing_photo_ids": missing_photo_ids,
             "member": member,
             "congregation": member.congregation,
             "next_since": next_since,

@@ -27,6 +27,11 @@ async def pull_records(
     member: CurrentMember,
     database: Database,
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
+    check_photos: Annotated[bool, Query(alias="checkPhotos")] = False,
 ) -> PullResponse:
-    """Return up to 1,000 changes. `since` is 0 at first, then the previous `nextSince`."""
-    return await load_page(database, member, since)
+    """Return up to 1,000 changes. `since` is 0 at first, then the previous `nextSince`.
+
+    `missingPhotoIds` lists the photos that the caller's contacts reference and the server lacks.
+    It is filled only with `checkPhotos` or on a page that holds a contact.
+    """
+    return await load_page(database, member, since, check_photos=check_photos)

@@ -1,4 +1,5 @@
 from typing import Self
+from uuid import UUID
 
 from pydantic import Field, model_validator
 
@@ -57,6 +58,7 @@ class PullResponse(Schema):
     month_settings: list[MonthSetting]
     reports: list[Report]
     talks: list[Talk]
+    missing_photo_ids: list[UUID]
     member: Member
     congregation: Congregation
     next_since: int

@@ -4,7 +4,14 @@ from uuid import uuid4
 import pytest
 from PIL import ExifTags, Image
 
-from tests.payloads import LATER, build_contact, build_image, push_records, upload_photo
+from tests.payloads import (
+    LATER,
+    build_contact,
+    build_image,
+    pull_records,
+    push_records,
+    upload_photo,
+)
 
 PHOTO_ID = str(uuid4())
 PHOTO_PATH = f"/photos/{PHOTO_ID}"
@@ -112,3 +119,27 @@ async def test_photo_exists_while_its_contact_references_it(
     await push_records(member_client, contacts=[contact | fields | {"updatedAt": LATER}])
 
     assert (await member_client.get(PHOTO_PATH)).status_code == expected_status
+
+
+async def test_pull_lists_a_photo_that_is_not_uploaded(member_client):
+    assert (await pull_records(member_client))["missingPhotoIds"] == [PHOTO_ID]
+
+
+async def test_pull_omits_an_uploaded_photo(member_client):
+    await upload_photo(member_client, PHOTO_ID, build_image())
+
+    assert (await pull_records(member_client))["missingPhotoIds"] == []
+
+
+async def test_idle_pull_lists_missing_photos_on_request(member_client):
+    since = (await pull_records(member_client))["nextSince"]
+
+    response = await member_client.get("/sync/pull", params={"since": since, "checkPhotos": True})
+
+    assert response.json()["missingPhotoIds"] == [PHOTO_ID]
+
+
+async def test_pull_omits_the_missing_photos_of_other_members(secretary_client):
+    response = await secretary_client.get("/sync/pull", params={"checkPhotos": True})
+
+    assert response.json()["missingPhotoIds"] == []
