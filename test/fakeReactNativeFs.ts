@@ -28,8 +28,8 @@ export async function readFile(path: string) {
   return storedFiles.get(path);
 }
 
-export async function writeFile(path: string, content: string) {
-  storedFiles.set(path, content);
+export async function appendFile(path: string, content: string) {
+  storedFiles.set(path, (storedFiles.get(path) ?? '') + content);
 }
 
 export async function unlink(path: string) {

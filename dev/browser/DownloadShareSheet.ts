@@ -3,8 +3,8 @@ import { FakeShareSheet } from '../fakes/FakeShareSheet';
 
 /** Records what is shared, and offers it as a download. */
 export class DownloadShareSheet extends FakeShareSheet {
-  async shareFile(file: FileContent): Promise<void> {
-    await super.shareFile(file);
+  protected receiveFile(file: FileContent): void {
+    super.receiveFile(file);
     startDownload(file.name, `data:${file.mimeType};base64,${file.base64}`);
   }
 

@@ -25,7 +25,11 @@ export function useCsvExport(): CsvExport {
   async function exportCsv(request: CsvRequest, baseName: string): Promise<boolean> {
     try {
       const base64 = await downloadCsv(request).unwrap();
-      await shareSheet.shareFile({ name: createFileName(baseName), mimeType: 'text/csv', base64 });
+      await shareSheet.shareFile({
+        name: createFileName(baseName),
+        mimeType: 'text/csv',
+        writeChunks: appendChunk => appendChunk(base64),
+      });
       return true;
     } catch (error) {
       showErrorToast(getErrorMessage(error));

@@ -5,6 +5,7 @@ import { launchApp, renderSignedInApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
 import { buildErrorResponse } from '../../test/server/routes';
 import { startServer } from '../../test/startServer';
+import { exportLocalData } from '../state/accountThunks';
 
 async function openSettings() {
   const app = await renderSignedInApp();
@@ -16,6 +17,16 @@ async function confirmDeletion() {
   await pressButton('Delete my data');
   await pressButton('Delete everything');
 }
+
+test("an export's copy is deleted at the next launch", async () => {
+  const phone = await signInPhone(await startServer());
+  await phone.store.dispatch(exportLocalData());
+
+  launchApp(phone.services);
+
+  await screen.findAllByRole('heading');
+  expect(phone.services.shareSheet.sharedFiles).toEqual([]);
+});
 
 test('signing out erases the database', async () => {
   const { services } = await openSettings();

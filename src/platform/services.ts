@@ -137,9 +137,14 @@ export interface Files {
   appendToForm(form: FormData, fieldName: string, file: FileContent): void;
 }
 
+/** A file that is written piece by piece, so that it never has to fit in memory. */
+export interface ChunkedFile extends Omit<FileContent, 'base64'> {
+  writeChunks(appendChunk: (base64: string) => Promise<void>): Promise<void>;
+}
+
 /** The system share sheet. Dismissing it resolves; a failure rejects. */
 export interface ShareSheet {
-  shareFile(file: FileContent): Promise<void>;
+  shareFile(file: ChunkedFile): Promise<void>;
   shareText(text: string): Promise<void>;
   /** Removes the copies that `shareFile` wrote. */
   deleteSharedFiles(): Promise<void>;

@@ -1,6 +1,7 @@
 import { is, Table } from 'drizzle-orm';
 import { signInPhone, type TestPhone } from '../../test/TestPhone';
 import { buildContact, buildLogEntry } from '../../test/builders';
+import { PHOTO_BASE64, saveContactWithPhoto } from '../../test/photos';
 import { startServer } from '../../test/startServer';
 import * as schema from '../database/schema';
 import { exportLocalData } from './accountThunks';
@@ -36,4 +37,32 @@ test('the export holds changes that have not synced', async () => {
   const exported = await readExport(phone);
 
   expect(exported.logEntries).toMatchObject([{ minutes: 150, syncState: 'pending' }]);
+});
+
+describe('an export with two photos', () => {
+  async function createPhoneWithTwoPhotos() {
+    const phone = await signInPhone(await startServer());
+    await saveContactWithPhoto(phone);
+    await saveContactWithPhoto(phone);
+    return phone;
+  }
+
+  test('holds both images', async () => {
+    const exported = await readExport(await createPhoneWithTwoPhotos());
+
+    expect(exported.photos).toMatchObject([{ base64: PHOTO_BASE64 }, { base64: PHOTO_BASE64 }]);
+  });
+
+  test('writes each image as a chunk of its own', async () => {
+    const phone = await createPhoneWithTwoPhotos();
+    const chunks: string[] = [];
+    phone.services.shareSheet.shareFile = file =>
+      file.writeChunks(async base64 => {
+        chunks.push(Buffer.from(base64, 'base64').toString());
+      });
+
+    await phone.store.dispatch(exportLocalData());
+
+    expect(chunks.filter(chunk => chunk.includes(PHOTO_BASE64))).toHaveLength(2);
+  });
 });

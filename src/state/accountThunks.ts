@@ -2,7 +2,7 @@
 import { Buffer } from 'buffer';
 import { ApiError } from '../api/ApiError';
 import type { Schemas } from '../api/schemas';
-import { readAllTables } from '../database/exportRepository';
+import { writeExport } from '../database/exportRepository';
 import { getDatabase } from './AppContext';
 import { selectToday } from './clockSlice';
 import { getSessionClient } from './sessionClient';
@@ -29,12 +29,14 @@ export function setPassword(request: Schemas['PasswordRequest']): AppThunk<Promi
 export function exportLocalData(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, context) => {
     const { clock, shareSheet } = context.services;
-    const tables = await getDatabase(context).runQuery(readAllTables);
-    const json = JSON.stringify({ exportedAt: clock.getNow(), ...tables }, null, 2);
+    const database = getDatabase(context);
     await shareSheet.shareFile({
       name: `sheaf-${selectToday(getState())}.json`,
       mimeType: 'application/json',
-      base64: Buffer.from(json).toString('base64'),
+      writeChunks: appendChunk =>
+        writeExport(database, clock.getNow(), text =>
+          appendChunk(Buffer.from(text).toString('base64')),
+        ),
     });
   };
 }

@@ -30,6 +30,8 @@ export function startApp(): AppThunk<Unsubscribe> {
       dispatch(startWidgetUpdates()),
     ];
     dispatch(restoreSession());
+    // An export is not encrypted, so its copy lasts only until the next launch.
+    services.shareSheet.deleteSharedFiles().catch(console.error);
     return () => {
       subscriptions.forEach(unsubscribe => unsubscribe());
       // Each cached query holds an expiry timer, which would outlive the app.

@@ -1,11 +1,19 @@
 import Share from 'react-native-share';
 import { storedFiles } from '../../../test/fakeReactNativeFs';
+import type { ChunkedFile } from '../services';
 import { shareSheet } from './shareSheet';
 
 jest.mock('react-native-fs', () => jest.requireActual('../../../test/fakeReactNativeFs'));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
 
-const file = { name: 'reports.csv', mimeType: 'text/csv', base64: 'bmFtZQ==' };
+const file: ChunkedFile = {
+  name: 'reports.csv',
+  mimeType: 'text/csv',
+  async writeChunks(appendChunk) {
+    await appendChunk('QW5h');
+    await appendChunk('QmVu');
+  },
+};
 
 beforeEach(() => {
   storedFiles.clear();
@@ -15,10 +23,18 @@ beforeEach(() => {
 test('shares a copy from the cache directory', async () => {
   await shareSheet.shareFile(file);
 
-  expect(storedFiles.get('/caches/shared/reports.csv')).toBe(file.base64);
+  expect(storedFiles.get('/caches/shared/reports.csv')).toBe('QW5hQmVu');
   expect(Share.open).toHaveBeenLastCalledWith(
     expect.objectContaining({ url: 'file:///caches/shared/reports.csv', type: 'text/csv' }),
   );
+});
+
+test('replaces an earlier copy with the same name', async () => {
+  await shareSheet.shareFile(file);
+
+  await shareSheet.shareFile(file);
+
+  expect(storedFiles.get('/caches/shared/reports.csv')).toBe('QW5hQmVu');
 });
 
 test('keeps a name with path characters inside the shared directory', async () => {

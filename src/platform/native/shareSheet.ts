@@ -9,10 +9,11 @@ const SHARED_DIRECTORY = `${RNFS.CachesDirectoryPath}/shared`;
 const RESERVED_CHARACTERS = /[\s/\\?#%:]+/g;
 
 export const shareSheet: ShareSheet = {
-  async shareFile({ name, mimeType, base64 }) {
+  async shareFile({ name, mimeType, writeChunks }) {
     const path = `${SHARED_DIRECTORY}/${name.replace(RESERVED_CHARACTERS, '-')}`;
     await RNFS.mkdir(SHARED_DIRECTORY);
-    await RNFS.writeFile(path, base64, 'base64');
+    await deletePath(path);
+    await writeChunks(base64 => RNFS.appendFile(path, base64, 'base64'));
     await Share.open({ url: encodeURI(`file://${path}`), type: mimeType, failOnCancel: false });
   },
 
