@@ -45,7 +45,7 @@ def format_instant(instant: datetime) -> str:
 
 def normalize_email(address: str) -> str:
     try:
-        return validate_email(address, check_deliverability=False).normalized.lower()
+        return validate_email(address.lower(), check_deliverability=False).normalized
     except EmailNotValidError:
         # The library's message quotes parts of the input.
         raise ValueError("must be an e-mail address") from None
