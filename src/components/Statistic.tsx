@@ -4,7 +4,8 @@ import { SPACING, type ColorName } from '../theme';
 import { AppText } from './AppText';
 
 const MIN_WIDTH = 68;
-const CHARACTER_WIDTH = 14;
+const VALUE_CHARACTER_WIDTH = 14;
+const LABEL_CHARACTER_WIDTH = 7.7;
 
 interface StatisticProps {
   value: string;
@@ -15,8 +16,9 @@ interface StatisticProps {
 /** A figure over its label. It belongs in a `StatisticRow`. */
 export function Statistic({ value, label, color }: StatisticProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  // A long figure such as "123.75 h" widens its column instead of breaking across lines.
-  const width = Math.max(MIN_WIDTH, value.length * CHARACTER_WIDTH);
+  // A long figure or word, such as "123.75 h" or "Rückbesuche", widens its column instead of breaking.
+  const wordWidths = label.split(' ').map(word => word.length * LABEL_CHARACTER_WIDTH);
+  const width = Math.max(MIN_WIDTH, value.length * VALUE_CHARACTER_WIDTH, ...wordWidths);
   return (
     <View
       accessible

@@ -7,7 +7,7 @@ import { IconButton } from './IconButton';
 import { NumberInput } from './NumberInput';
 
 // Three digits fit at a font scale of 1.
-const INPUT_WIDTH = 56;
+const INPUT_WIDTH = 52;
 const MAX_INPUT_FONT_SCALE = 1.4;
 
 export interface StepperProps {

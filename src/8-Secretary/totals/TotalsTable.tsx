@@ -10,7 +10,8 @@ import { joinDetails } from '../describeReport';
 import { isFigureTotalled, sumFigure, type RoleFigure } from './figures';
 import { describeFigure } from './formatTotalsText';
 
-const LABEL_WIDTH = 80;
+// The longest word of a label, "Proclamateurs", fits.
+const LABEL_WIDTH = 94;
 const FIGURE_WIDTH = 52;
 // The screen's margins and the card's padding.
 const HORIZONTAL_INSET = 4 * SPACING.lg;
