@@ -23,6 +23,10 @@ export async function exists(path: string) {
 /** Directories exist only as prefixes of file paths. */
 export async function mkdir() {}
 
+export async function readdir(path: string) {
+  return listFiles(path).map(file => file.slice(path.length + 1));
+}
+
 export async function readFile(path: string) {
   assertExists(path);
   return storedFiles.get(path);

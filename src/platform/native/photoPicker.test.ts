@@ -11,6 +11,8 @@ jest.mock('react-native-image-picker', () => ({
 
 jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
 
+beforeEach(() => storedFiles.clear());
+
 function stubLibraryPhoto(overrides: Asset = {}) {
   storedFiles.set('/caches/photo.jpg', 'cGhvdG8=');
   const asset = { uri: 'file:///caches/photo.jpg', base64: 'cGhvdG8=', width: 1280, height: 960 };
@@ -29,6 +31,16 @@ test('deletes the unencrypted temporary file', async () => {
   await photoPicker.pickPhoto('library');
 
   expect(storedFiles.size).toBe(0);
+});
+
+test("deletes Android's unreported copy and no other cached file", async () => {
+  stubLibraryPhoto();
+  storedFiles.set('/caches/rn_image_picker_lib_temp_1.jpg', 'cGhvdG8=');
+  storedFiles.set('/caches/members.csv', 'QW5h');
+
+  await photoPicker.pickPhoto('library');
+
+  expect([...storedFiles.keys()]).toEqual(['/caches/members.csv']);
 });
 
 test('refuses a photo that the picker failed to resize', async () => {

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import * as RNFS from 'react-native-fs';
 import {
   type Asset,
   type ErrorCode,
@@ -21,6 +22,8 @@ const OPTIONS: OptionsCommon = {
   assetRepresentationMode: 'compatible',
 };
 
+const ANDROID_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
 const ERROR_RESULTS: Record<ErrorCode, PhotoPickResult> = {
   camera_unavailable: { status: 'unavailable' },
   permission: { status: 'denied' },
@@ -41,8 +44,7 @@ export const photoPicker: PhotoPicker = {
     if (!asset?.uri) {
       return ERROR_RESULTS[errorCode ?? 'others'];
     }
-    // The picker's temporary copy is not encrypted.
-    await deletePath(convertFileUriToPath(asset.uri));
+    await deleteUnencryptedCopies(asset.uri);
     return convertAsset(asset);
   },
 };
@@ -53,6 +55,16 @@ export const photoPicker: PhotoPicker = {
  */
 async function isCameraDenied(): Promise<boolean> {
   return Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED;
+}
+
+/** On Android the picker also leaves a full-size copy of a library photo, which it doesn't report. */
+async function deleteUnencryptedCopies(assetUri: string): Promise<void> {
+  await deletePath(convertFileUriToPath(assetUri));
+  for (const name of await RNFS.readdir(RNFS.CachesDirectoryPath)) {
+    if (name.startsWith(ANDROID_COPY_PREFIX)) {
+      await deletePath(`${RNFS.CachesDirectoryPath}/${name}`);
+    }
+  }
 }
 
 function convertAsset({ base64, width = 0, height = 0 }: Asset): PhotoPickResult {
