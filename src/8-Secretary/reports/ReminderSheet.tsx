@@ -6,18 +6,35 @@ import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Skeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
 import { SPACING } from '../../theme';
 
 const UNREACHABLE_REASONS: Schemas['UnreachableReason'][] = ['mail_failed', 'no_email'];
 
 interface ReminderSheetProps {
-  result: Schemas['ReminderResponse'];
+  /** Undefined while the reminders are being sent. */
+  result?: Schemas['ReminderResponse'];
   onClose(): void;
 }
 
 export function ReminderSheet({ result, onClose }: ReminderSheetProps): ReactElement {
   const { t } = useTranslation(['secretary', 'common']);
+  if (!result) {
+    return (
+      <BottomSheet
+        isVisible
+        icon="notifications-outline"
+        title={t('remind.sending')}
+        onClose={onClose}
+      >
+        <View style={styles.outcomes}>
+          <Skeleton rowCount={2} />
+        </View>
+      </BottomSheet>
+    );
+  }
+
   const count = result.remindedMembers.length;
   return (
     <BottomSheet

@@ -35,6 +35,7 @@ export function useRemindAction(
   };
   return {
     remindAction: memberCount > 0 ? action : undefined,
-    reminderSheet: data && <ReminderSheet result={data} onClose={reset} />,
+    // It opens at once, because iOS cannot present it after the user has opened another sheet.
+    reminderSheet: (isLoading || data) && <ReminderSheet result={data} onClose={reset} />,
   };
 }
