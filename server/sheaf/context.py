@@ -19,6 +19,8 @@ class AppContext:
     mailer: Mailer
     engine: AsyncEngine
     session_factory: async_sessionmaker[AsyncSession]
+    # Skips the round trips of BEGIN and COMMIT. Under READ COMMITTED they do not affect a read.
+    read_session_factory: async_sessionmaker[AsyncSession]
     hub: Hub
 
 
@@ -26,4 +28,7 @@ def create_context(settings: Settings, clock: Clock, mailer: Mailer) -> AppConte
     engine = create_database_engine(settings.database_url)
     register_keyring(engine, Keyring([key.get_secret_value() for key in settings.encryption_keys]))
     session_factory = async_sessionmaker(engine, expire_on_commit=False)
-    return AppContext(settings, clock, mailer, engine, session_factory, Hub())
+    read_session_factory = async_sessionmaker(
+        engine.execution_options(isolation_level="AUTOCOMMIT")
+    )
+    return AppContext(settings, clock, mailer, engine, session_factory, read_session_factory, Hub())

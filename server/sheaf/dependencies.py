@@ -23,11 +23,18 @@ Context = Annotated[AppContext, Depends(get_context)]
 
 
 async def get_database(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    """Yield the request's transaction, which commits on return and rolls back on an exception."""
+    """Yield the request's transaction, which commits on return and rolls back on an exception.
+
+    A GET writes nothing, so it gets a session without a transaction.
+    """
     context = await get_context(connection)
-    async with context.session_factory() as database:
-        yield database
-        await database.commit()
+    if connection.scope.get("method") == "GET":
+        async with context.read_session_factory() as database:
+            yield database
+    else:
+        async with context.session_factory() as database:
+            yield database
+            await database.commit()
 
 
 # The default scope would commit after the response, so a failed commit would answer 200.
