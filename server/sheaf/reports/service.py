@@ -4,7 +4,7 @@ from collections.abc import Collection
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -20,6 +20,13 @@ from sheaf.schemas import normalize_instant
 from sheaf.sync.timestamps import allocate_sync_timestamps
 
 UNIX_EPOCH = datetime.fromtimestamp(0, UTC)
+
+# Built once, because most members submit on the same evening.
+_SELECT_REPORT = (
+    select(models.Report)
+    .filter_by(member_id=bindparam("member_id"), month=bindparam("month"))
+    .options(joinedload(models.Report.entered_by))
+)
 
 
 def check_report_open(month: str, congregation: models.Congregation, now: datetime) -> None:
@@ -37,11 +44,7 @@ async def lock_report(
     """Return the report for writing. A new one is a draft that any edit replaces."""
     check_report_open(month, congregation, now)
     [sync_timestamp] = await allocate_sync_timestamps(database, congregation.id, 1, now)
-    stored_report = await database.scalar(
-        select(models.Report)
-        .filter_by(member_id=member.id, month=month)
-        .options(joinedload(models.Report.entered_by))
-    )
+    stored_report = await database.scalar(_SELECT_REPORT, {"member_id": member.id, "month": month})
     report = stored_report or models.Report(
         congregation_id=congregation.id,
         member_id=member.id,
