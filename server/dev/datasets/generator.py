@@ -26,13 +26,20 @@ from dev.sample_data.activity import derive_figures, generate_figures
 from sheaf import models
 from sheaf.congregations.service import generate_code
 from sheaf.domain.enums import Role
-from sheaf.domain.months import add_months, get_first_day, get_local_month, list_months
+from sheaf.domain.months import (
+    add_months,
+    get_first_day,
+    get_local_date,
+    get_local_month,
+    list_months,
+)
 from sheaf.reports.schemas import ReportFigures
 from sheaf.schemas import Schema, normalize_instant
 from sheaf.sync.tables import CONTACTS, LOG_ENTRIES, VISITS
 from sheaf.sync.timestamps import allocate_sync_timestamps
 
 TIMEZONE = "Europe/London"
+DEADLINE_DAY = 20
 GROUP_SIZE = 20
 ROLE_WEIGHTS = {Role.PUBLISHER: 80, Role.ASSISTANT: 7, Role.REGULAR: 13}
 # The share of members whose report for the previous month is missing.
@@ -59,6 +66,12 @@ def create_faker(seed: int) -> Faker:
     faker = Faker("en_GB", use_weighting=False)
     faker.seed_instance(seed)
     return faker
+
+
+def choose_deadline_day(now: datetime) -> int:
+    """Avoid today, or the scheduled job mails every missing member during a measurement."""
+    is_today = get_local_date(now, TIMEZONE).day == DEADLINE_DAY
+    return DEADLINE_DAY + 1 if is_today else DEADLINE_DAY
 
 
 def generate_member_seeds(
@@ -112,7 +125,12 @@ async def insert_dataset(
     member_seeds = generate_member_seeds(faker, counts.members, code, months[0])
     for member_seed in member_seeds[:2]:
         member_seed.password = password
-    congregation_seed = CongregationSeed(name=faker.city(), timezone=TIMEZONE, members=member_seeds)
+    congregation_seed = CongregationSeed(
+        name=faker.city(),
+        deadline_day=choose_deadline_day(now),
+        timezone=TIMEZONE,
+        members=member_seeds,
+    )
     congregation, members = await insert_congregation(database, code, congregation_seed, now)
     for member in members:
         member.first_signed_in_at = now
