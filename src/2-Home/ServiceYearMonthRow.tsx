@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
+import { ProgressBar } from '../components/ProgressBar';
 import { getMonthOfDate } from '../domain/calendar';
 import { getCreditHours } from '../domain/credit';
 import { MINUTES_PER_HOUR } from '../domain/duration';
@@ -11,6 +13,7 @@ import { getGoalRatio } from '../domain/pace';
 import type { ServiceYearMonth } from '../domain/serviceYear';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
+import { SPACING } from '../theme';
 
 export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }): ReactElement {
   const { t } = useTranslation(['home', 'common']);
@@ -49,8 +52,20 @@ export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }):
     <ListRow
       title={title}
       subtitle={getSubtitle()}
+      footer={
+        isCounted &&
+        goalHours !== null && (
+          <View aria-hidden style={styles.progress}>
+            <ProgressBar
+              label={title}
+              ratio={getGoalRatio(creditedMinutes, goalHours)}
+              color={isGoalReached ? 'success' : 'accent'}
+            />
+          </View>
+        )
+      }
       trailing={
-        <>
+        <View style={styles.total}>
           {isGoalReached && (
             <Icon
               name="checkmark-circle"
@@ -62,10 +77,22 @@ export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }):
           <AppText variant="bodyStrong" color={isCounted ? 'text' : 'textMuted'}>
             {formatHours(creditedMinutes / MINUTES_PER_HOUR)}
           </AppText>
-        </>
+        </View>
       }
       hasChevron
       onPress={() => navigation.navigate('MonthDetail', { month })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  progress: { paddingVertical: SPACING.xs },
+  // A common width makes the bars of all months equally long.
+  total: {
+    minWidth: 84,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+  },
+});

@@ -17,7 +17,7 @@ import { DurationPartInput } from './DurationPartInput';
 import { toDuration, toMinutes, type LogEntryValues } from './logEntryValues';
 
 const PRESET_MINUTES = [30, 60, 120, 180, 240];
-// In a narrower window the last preset would wrap onto a line of its own.
+// In a narrower window, or with larger text, the last preset would wrap onto a line of its own.
 const MIN_WIDTH_FOR_ALL_PRESETS = 360;
 
 interface DurationFieldProps {
@@ -36,8 +36,9 @@ export function DurationField({
   const { t } = useTranslation(['log', 'common']);
   const { formatDate, formatDuration } = useFormatters();
   const today = useToday();
-  const { width } = useWindowDimensions();
-  const presets = width < MIN_WIDTH_FOR_ALL_PRESETS ? PRESET_MINUTES.slice(0, -1) : PRESET_MINUTES;
+  const { width, fontScale } = useWindowDimensions();
+  const presets =
+    width / fontScale < MIN_WIDTH_FOR_ALL_PRESETS ? PRESET_MINUTES.slice(0, -1) : PRESET_MINUTES;
   const date = useWatch({ control, name: 'date' });
   const { field, fieldState } = useController({
     control,

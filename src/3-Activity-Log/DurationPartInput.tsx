@@ -6,7 +6,7 @@ import { createThemedStyles, textStyles } from '../theme';
 
 // Below this window width, four digits and their units fit between the buttons only if smaller.
 const MIN_WIDTH_FOR_HERO_SIZE = 380;
-const COMPACT_FONT_SIZE = 38;
+const COMPACT_FONT_SIZE_PER_WIDTH = 0.125;
 const DIGIT_WIDTH_EM = 0.66;
 const UNIT_SIZE_EM = 0.43;
 const HIT_SLOP = { left: 8, right: 16 };
@@ -29,7 +29,10 @@ export function DurationPartInput({
   const { width } = useWindowDimensions();
   // An emptied field counts as 0, but stays empty so that the next digit stands alone.
   const [isEmptied, setIsEmptied] = useState(false);
-  const fontSize = width < MIN_WIDTH_FOR_HERO_SIZE ? COMPACT_FONT_SIZE : textStyles.hero.fontSize;
+  const fontSize =
+    width < MIN_WIDTH_FOR_HERO_SIZE
+      ? width * COMPACT_FONT_SIZE_PER_WIDTH
+      : textStyles.hero.fontSize;
 
   function changeText(text: string): void {
     if (/^\d{0,2}$/.test(text)) {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
-import { AppText } from '../components/AppText';
 import { IconButton } from '../components/IconButton';
+import { Notice } from '../components/Notice';
 import { StackScreen } from '../components/StackScreen';
 import { useScrollProps } from '../components/useScrollProps';
 import type { Visit } from '../domain/records';
@@ -60,7 +60,9 @@ export function ContactDetailScreen({
                 onEdit={openContactForm}
               />
             }
-            ListEmptyComponent={<AppText color="textMuted">{t('detail.noVisits')}</AppText>}
+            ListEmptyComponent={
+              <Notice tone="neutral" icon="chatbubbles-outline" message={t('detail.noVisits')} />
+            }
             renderItem={({ item: visit, index }) => (
               <VisitRow
                 visit={visit}

@@ -43,5 +43,5 @@ export function SecretaryScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabs: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  tabs: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs, paddingBottom: SPACING.sm },
 });

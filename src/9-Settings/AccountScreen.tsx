@@ -1,17 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { Avatar } from '../components/Avatar';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
+import { PersonHeading } from '../components/PersonHeading';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionHeader } from '../components/SectionHeader';
 import { StackScreen } from '../components/StackScreen';
 import { useFormatters } from '../i18n/formatters';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfile } from '../state/hooks';
-import { SPACING } from '../theme';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
@@ -20,12 +18,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
   return (
     <StackScreen title={t('account.title')}>
       <ScreenScroll>
-        <View style={styles.identity}>
-          <Avatar name={member.displayName} size={76} />
-          <AppText variant="statistic" isCentered style={styles.name}>
-            {member.displayName}
-          </AppText>
-        </View>
+        <PersonHeading name={member.displayName} />
         <ListGroup>
           <ListRow icon="mail-outline" title={t('common:labels.email')} subtitle={member.email} />
           <ListRow
@@ -76,8 +69,3 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: SPACING.sm, paddingVertical: SPACING.sm },
-  name: { alignSelf: 'stretch' },
-});

@@ -11,6 +11,11 @@ import { requestSync } from '../state/syncThunks';
 import { ChoiceRow } from './ChoiceRow';
 
 const APPEARANCES: Appearance[] = ['dark', 'light', 'system'];
+const APPEARANCE_ICONS = {
+  dark: 'moon-outline',
+  light: 'sunny-outline',
+  system: 'phone-portrait-outline',
+} as const;
 
 export function DisplayRows(): ReactElement {
   const { t } = useTranslation('settings');
@@ -44,7 +49,11 @@ export function DisplayRows(): ReactElement {
       <ChoiceRow
         icon="contrast-outline"
         title={t('display.appearance')}
-        options={APPEARANCES.map(value => ({ value, label: t(`display.${value}`) }))}
+        options={APPEARANCES.map(value => ({
+          value,
+          label: t(`display.${value}`),
+          icon: APPEARANCE_ICONS[value],
+        }))}
         value={settings.appearance}
         valueText={t(`display.${settings.appearance}`)}
         onSelect={appearance => dispatch(updateSettings({ appearance })).catch(showFailureToast)}

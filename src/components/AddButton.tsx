@@ -1,7 +1,10 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Pressable } from 'react-native';
+import { isSectionName } from '../navigation/sections';
 import { createThemedStyles, FLOATING_SHADOW, SPACING, stateStyles } from '../theme';
 import { Icon } from './Icon';
+import { useRaisedToasts } from './toastClearance';
 
 export const ADD_BUTTON_SIZE = 56;
 
@@ -14,6 +17,8 @@ interface AddButtonProps {
 /** Floats over the bottom right corner. Give the list under it `hasAddButton`. */
 export function AddButton({ label, onPress }: AddButtonProps): ReactElement {
   const styles = useStyles();
+  // Without the bottom bar under it, the button is below the toasts already.
+  useRaisedToasts(isSectionName(useRoute().name) ? ADD_BUTTON_SIZE + SPACING.sm : 0);
   return (
     <Pressable
       role="button"

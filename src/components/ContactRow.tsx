@@ -41,7 +41,7 @@ export const ContactRow = memo(function ContactRowContent({
       leading={<Avatar name={label} />}
       title={label}
       subtitle={subtitle}
-      numberOfLines={1}
+      numberOfLines={2}
       trailing={nextVisitAt && <NextVisitLabel date={nextVisitAt} today={today} />}
       onPress={() => navigation.navigate('ContactDetail', { contactId: id })}
     />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, RADIUS } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { useIsShortScreen } from './useIsShortScreen';
 
 const LINE_SPACING = 11;
 const LINES = [
@@ -21,8 +22,9 @@ const LINES = [
 /** A circled icon on hatched lines, in the accent colour. */
 export function Illustration({ icon }: { icon: IconName }): ReactElement {
   const styles = useStyles();
+  const isShortScreen = useIsShortScreen();
   return (
-    <View aria-hidden style={styles.canvas}>
+    <View aria-hidden style={[styles.canvas, isShortScreen && styles.small]}>
       {LINES.map(line => (
         <View key={line.top} style={[styles.line, line]} />
       ))}
@@ -41,6 +43,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  // A transform leaves the layout size unchanged, so the margin gives the freed height back.
+  small: { transform: [{ scale: 0.64 }], marginVertical: -28 },
   line: {
     position: 'absolute',
     height: 2,

@@ -3,6 +3,7 @@ import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'r
 import { createThemedStyles, SPACING, stateStyles, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { estimateMinTextWidth, LARGE_FONT_SCALE } from './textMetrics';
 
 // With less room than this for the title, the trailing content wraps below it.
 const MIN_TEXT_WIDTH = 84;
@@ -15,8 +16,10 @@ export interface ListRowProps extends Pick<
   titleColor?: ColorName;
   /** Text, which may hold nested `AppText`. */
   subtitle?: ReactNode;
-  /** Truncates the title and the subtitle, which otherwise wrap. */
+  /** Truncates the title and the subtitle, which otherwise wrap. It grows with the font scale. */
   numberOfLines?: number;
+  /** Shown under the subtitle, at the width of the text. */
+  footer?: ReactNode;
   icon?: IconName;
   iconColor?: ColorName;
   leading?: ReactNode;
@@ -37,6 +40,7 @@ export function ListRow({
   titleColor,
   subtitle,
   numberOfLines,
+  footer,
   icon,
   iconColor,
   leading,
@@ -50,21 +54,24 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
+  const minTextWidth = Math.max(MIN_TEXT_WIDTH, estimateMinTextWidth(title, 'bodyStrong'));
+  const lineCount = numberOfLines && Math.ceil(numberOfLines * fontScale);
 
   const content = (
     <>
-      {icon && <Icon name={icon} color={iconColor} />}
+      {icon && fontScale < LARGE_FONT_SCALE && <Icon name={icon} color={iconColor} />}
       {leading}
       <View style={styles.body}>
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText variant="bodyStrong" color={titleColor} numberOfLines={numberOfLines}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+          <AppText variant="bodyStrong" color={titleColor} numberOfLines={lineCount}>
             {title}
           </AppText>
           {Boolean(subtitle) && (
-            <AppText variant="secondary" color="textMuted" numberOfLines={numberOfLines}>
+            <AppText variant="secondary" color="textMuted" numberOfLines={lineCount}>
               {subtitle}
             </AppText>
           )}
+          {footer}
         </View>
         {Boolean(value) && (
           <AppText

@@ -1,5 +1,5 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
 import {
   getToneBackground,
   getToneColorName,
@@ -9,7 +9,9 @@ import {
   type Tone,
 } from '../theme';
 import { AppText } from './AppText';
+import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
+import { LARGE_FONT_SCALE } from './textMetrics';
 
 const DEFAULT_ICONS: Record<Tone, IconName> = {
   neutral: 'information-circle-outline',
@@ -25,6 +27,7 @@ interface NoticeProps {
   /** Screen readers announce a `danger` notice when it appears. */
   tone?: Tone;
   icon?: IconName;
+  action?: Action;
 }
 
 /** One tinted sentence: a hint, a warning or the reason that a form failed. */
@@ -33,8 +36,10 @@ export function Notice({
   message,
   tone = 'accent',
   icon = DEFAULT_ICONS[tone],
+  action,
 }: NoticeProps): ReactElement {
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
   const color = getToneColorName(tone);
   const backgroundColor =
     tone === 'accent' ? theme.colors.accentSurface : getToneBackground(theme, tone);
@@ -47,30 +52,33 @@ export function Notice({
   }, [isAlert, message]);
 
   return (
-    <View accessible role={isAlert ? 'alert' : 'note'} style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon} color={color} />
-      <View style={styles.text}>
-        {Boolean(title) && (
-          <AppText variant="bodyStrong" color={color}>
-            {title}
+    <View style={[styles.notice, { backgroundColor }]}>
+      <View accessible role={isAlert ? 'alert' : 'note'} style={styles.content}>
+        {fontScale < LARGE_FONT_SCALE && <Icon name={icon} color={color} />}
+        <View style={styles.text}>
+          {Boolean(title) && (
+            <AppText variant="bodyStrong" color={color}>
+              {title}
+            </AppText>
+          )}
+          <AppText variant={title ? 'secondary' : 'body'} color={color}>
+            {message}
           </AppText>
-        )}
-        <AppText variant={title ? 'secondary' : 'body'} color={color}>
-          {message}
-        </AppText>
+        </View>
       </View>
+      {action && <Button {...action} variant="flat" isCompact style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  notice: { paddingHorizontal: SPACING.lg, borderRadius: RADIUS.card },
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
-    borderRadius: RADIUS.card,
   },
   text: { flex: 1 },
+  action: { alignSelf: 'flex-end', marginTop: -SPACING.lg },
 });

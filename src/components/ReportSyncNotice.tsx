@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import type { MonthSummary } from '../domain/monthSummary';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useDismissConflictMutation } from '../state/syncEndpoints';
-import { Button } from './Button';
 import { Notice } from './Notice';
 import { showFailureToast } from './toast';
 
@@ -23,19 +22,14 @@ export function ReportSyncNotice({ summary }: { summary: MonthSummary }): ReactE
   }
   const keptMessage = isPastDeadline ? t('sync.keptAfterDeadline') : t('sync.replaced');
   return (
-    <>
-      <Notice
-        tone="warning"
-        message={report.status === 'draft' ? t('sync.unsubmittedElsewhere') : keptMessage}
-      />
-      <Button
-        label={t('common:actions.dismiss')}
-        variant="flat"
-        isCompact
-        onPress={() =>
-          dismissConflict({ type: 'reports', key: report.month }).unwrap().catch(showFailureToast)
-        }
-      />
-    </>
+    <Notice
+      tone="warning"
+      message={report.status === 'draft' ? t('sync.unsubmittedElsewhere') : keptMessage}
+      action={{
+        label: t('common:actions.dismiss'),
+        onPress: () =>
+          dismissConflict({ type: 'reports', key: report.month }).unwrap().catch(showFailureToast),
+      }}
+    />
   );
 }

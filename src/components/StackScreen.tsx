@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { SPACING, TOUCH_TARGET } from '../theme';
+import { View } from 'react-native';
+import { createThemedStyles, SPACING, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Screen } from './Screen';
@@ -27,6 +27,7 @@ export function StackScreen({
   children,
 }: StackScreenProps): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Screen>
@@ -39,7 +40,7 @@ export function StackScreen({
         />
         <View style={styles.fill}>
           {Boolean(title) && (
-            <AppText role="heading" variant="title" isCentered numberOfLines={2}>
+            <AppText role="heading" variant="title" isCentered numberOfLines={3}>
               {title}
             </AppText>
           )}
@@ -52,9 +53,15 @@ export function StackScreen({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   actions: { minWidth: TOUCH_TARGET, flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
-  footer: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
-});
+  footer: {
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.surfaceRaised,
+  },
+}));

@@ -2,10 +2,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING, type ColorName } from '../theme';
 import { AppText } from './AppText';
+import { estimateMinTextWidth, estimateTextWidth } from './textMetrics';
 
-const MIN_WIDTH = 68;
-const VALUE_CHARACTER_WIDTH = 14;
-const LABEL_CHARACTER_WIDTH = 7.7;
+const MIN_WIDTH = 56;
 
 interface StatisticProps {
   value: string;
@@ -15,16 +14,18 @@ interface StatisticProps {
 
 /** A figure over its label. It belongs in a `StatisticRow`. */
 export function Statistic({ value, label, color }: StatisticProps): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  // A long figure or word, such as "123.75 h" or "Rückbesuche", widens its column instead of breaking.
-  const wordWidths = label.split(' ').map(word => word.length * LABEL_CHARACTER_WIDTH);
-  const width = Math.max(MIN_WIDTH, value.length * VALUE_CHARACTER_WIDTH, ...wordWidths);
+  // A narrow row wraps the label between words, and never breaks the figure.
+  const minWidth = Math.max(
+    MIN_WIDTH,
+    estimateTextWidth(value, 'statistic'),
+    estimateMinTextWidth(label, 'secondary'),
+  );
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.statistic, { flexBasis: width * fontScale }]}
+      style={[styles.statistic, { minWidth }]}
     >
       <AppText variant="statistic" color={color}>
         {value}
@@ -38,10 +39,12 @@ export function Statistic({ value, label, color }: StatisticProps): ReactElement
 
 /** Columns of figures, which wrap when the text is large. */
 export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
-  return <View style={styles.row}>{children}</View>;
+  const { fontScale } = useWindowDimensions();
+  return <View style={[styles.row, fontScale > 1 && styles.wrapping]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  statistic: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', gap: SPACING.sm },
+  wrapping: { flexWrap: 'wrap', columnGap: SPACING.lg },
 });

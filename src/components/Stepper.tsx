@@ -67,7 +67,7 @@ export function Stepper({
         ref={ref}
         aria-label={label}
         value={incompleteText ?? String(value ?? '')}
-        placeholder="–"
+        placeholder="0"
         onChangeText={changeText}
         onBlur={() => setIncompleteText(null)}
         readOnly={isDisabled}

@@ -8,6 +8,7 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { moveToastToTopHost, type ToastProps } from './toast';
+import { useToastClearance } from './toastClearance';
 import { ANIMATION_DURATION_MS } from './useAnimatedNumber';
 import { useReducedMotion } from './useReducedMotion';
 
@@ -34,18 +35,20 @@ function ToastCard({
       ) : (
         <Icon name="checkmark-circle" color="success" />
       )}
-      <AppText style={styles.message}>{text1}</AppText>
-      {onUndo && (
-        <Button
-          variant="flat"
-          isCompact
-          label={t('actions.undo')}
-          onPress={() => {
-            hide();
-            onUndo();
-          }}
-        />
-      )}
+      <View style={styles.body}>
+        <AppText style={styles.message}>{text1}</AppText>
+        {onUndo && (
+          <Button
+            variant="flat"
+            isCompact
+            label={t('actions.undo')}
+            onPress={() => {
+              hide();
+              onUndo();
+            }}
+          />
+        )}
+      </View>
     </View>
   );
 }
@@ -59,13 +62,14 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
+  const clearance = useToastClearance();
   useEffect(() => moveToastToTopHost, []);
   return (
     <Toast
       config={TOAST_CONFIG}
       position={position}
       topOffset={insets.top + SPACING.md}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET + clearance}
       keyboardOffset={BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration: isReducedMotion ? 0 : ANIMATION_DURATION_MS }}
     />
@@ -88,5 +92,12 @@ const useStyles = createThemedStyles(({ colors, isDark }) => ({
     boxShadow: FLOATING_SHADOW,
   },
   nonInteractive: { pointerEvents: 'none' },
-  message: { flex: 1, paddingVertical: SPACING.md },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  message: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
 }));

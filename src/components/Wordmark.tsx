@@ -1,18 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { Logo } from './Logo';
-
-const SHORT_SCREEN_HEIGHT = 700;
+import { useIsShortScreen } from './useIsShortScreen';
 
 /** The logo over the app's name and tagline. */
 export function Wordmark(): ReactElement {
   const { t } = useTranslation('signIn');
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   return (
     <View style={styles.wordmark}>
-      <Logo size={height < SHORT_SCREEN_HEIGHT ? 64 : 120} />
+      <Logo size={isShortScreen ? 64 : 120} />
       <AppText role="heading" variant="hero" style={styles.name}>
         {t('appName')}
       </AppText>

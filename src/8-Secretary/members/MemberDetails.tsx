@@ -1,15 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { Avatar } from '../../components/Avatar';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { PersonHeading } from '../../components/PersonHeading';
 import type { AdminMember } from '../../domain/records';
 import { capitalize, useFormatters } from '../../i18n/formatters';
 import { useProfile } from '../../state/hooks';
-import { SPACING } from '../../theme';
 import { AccessBanner } from './AccessBanner';
 import { getMemberStatus, MemberBadge } from './MemberBadge';
 import { RemovalActions } from './RemovalActions';
@@ -24,20 +21,11 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
 
   return (
     <>
-      <View style={styles.header}>
-        <Avatar name={member.displayName} size={76} />
-        <View style={styles.identity}>
-          <AppText role="heading" variant="headline" isCentered>
-            {member.displayName}
-          </AppText>
-          {member.email !== null && (
-            <AppText color="textMuted" isCentered selectable>
-              {member.email}
-            </AppText>
-          )}
-        </View>
-        {status && <MemberBadge status={status} />}
-      </View>
+      <PersonHeading
+        name={member.displayName}
+        details={member.email}
+        badge={status && <MemberBadge status={status} />}
+      />
       <AccessBanner member={member} />
       <ListGroup>
         <ListRow
@@ -47,7 +35,7 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
         />
         {member.role === 'secretary' && (
           <ListRow
-            icon="send-outline"
+            icon="document-text-outline"
             title={t('common:labels.reportingRole')}
             value={t(`common:roles.${member.reportingRole}`)}
           />
@@ -85,8 +73,3 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.sm },
-  identity: { alignSelf: 'stretch' },
-});

@@ -6,6 +6,7 @@ import type { Schemas } from '../../api/schemas';
 import { Button } from '../../components/Button';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
+import { PersonHeading } from '../../components/PersonHeading';
 import { ReportFigureFields } from '../../components/form/ReportFigureFields';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
@@ -20,7 +21,6 @@ import type { RouteParams } from '../../navigation/routes';
 import { useEnterReportMutation } from '../../state/adminReportEndpoints';
 import { useCongregationDate, useProfile } from '../../state/hooks';
 import { SPACING } from '../../theme';
-import { MemberHeading } from '../MemberHeading';
 import { joinDetails } from '../describeReport';
 import { ReportDetailFields, type ReportDetails } from './ReportDetailFields';
 import { WithdrawReportButton } from './WithdrawReportButton';
@@ -114,7 +114,7 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
         </>
       }
     >
-      <MemberHeading
+      <PersonHeading
         name={member.displayName}
         details={joinDetails([
           t(`common:roles.${reportingRole}`),

@@ -42,6 +42,7 @@ export function WithdrawReportButton({
       <Button
         variant="flat"
         color="danger"
+        icon="trash-outline"
         label={t('paper.withdraw.action')}
         onPress={() => setIsConfirming(true)}
       />

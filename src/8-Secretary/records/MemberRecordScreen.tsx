@@ -5,6 +5,7 @@ import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
+import { PersonHeading } from '../../components/PersonHeading';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { StackScreen } from '../../components/StackScreen';
 import { Statistic, StatisticRow } from '../../components/Statistic';
@@ -14,7 +15,6 @@ import { useFormatters } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
 import { useGetMemberRecordQuery } from '../../state/adminReportEndpoints';
 import { useCongregationDate } from '../../state/hooks';
-import { MemberHeading } from '../MemberHeading';
 import { QueryStatus } from '../QueryStatus';
 import { joinDetails } from '../describeReport';
 import { useCsvExport } from '../useCsvExport';
@@ -56,7 +56,7 @@ export function MemberRecordScreen({ route }: ScreenProps<'MemberRecord'>): Reac
     >
       <ScreenScroll {...refreshProps}>
         {query.data && (
-          <MemberHeading name={query.data.displayName} details={query.data.groupName} />
+          <PersonHeading name={query.data.displayName} details={query.data.groupName} />
         )}
         <Card>
           <ServiceYearSwitcher value={serviceYear} onChange={setServiceYear} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Schemas } from '../../api/schemas';
 import { AppText } from '../../components/AppText';
+import { estimateMinTextWidth } from '../../components/textMetrics';
 import { REPORTING_ROLES } from '../../domain/roles';
 import { useFormatters } from '../../i18n/formatters';
 import { createThemedStyles, SPACING } from '../../theme';
@@ -10,9 +11,7 @@ import { joinDetails } from '../describeReport';
 import { isFigureTotalled, sumFigure, type RoleFigure } from './figures';
 import { describeFigure } from './formatTotalsText';
 
-// The longest word of a label, "Proclamateurs", fits.
-const LABEL_WIDTH = 94;
-const FIGURE_WIDTH = 52;
+const MIN_FIGURE_WIDTH = 52;
 // The screen's margins and the card's padding.
 const HORIZONTAL_INSET = 4 * SPACING.lg;
 
@@ -25,7 +24,7 @@ interface TotalsTableProps {
 interface TotalsRowProps {
   label: string;
   /** A null value is a figure that is not totalled. */
-  cells: { figure: RoleFigure; value: number | null }[];
+  cells: { figure: RoleFigure; value: number | null; width: number }[];
   isStacked: boolean;
   isTotal?: boolean;
 }
@@ -35,20 +34,28 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
   const { t } = useTranslation('secretary');
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked =
-    (LABEL_WIDTH + figures.length * FIGURE_WIDTH) * fontScale > width - HORIZONTAL_INSET;
+  const columns = figures.map((figure, index) => {
+    // The label column has no header, so the first and longest header also spans it.
+    const headerWidth = index === 0 ? 0 : estimateMinTextWidth(t(`figures.${figure}`), 'label');
+    return { figure, width: Math.max(MIN_FIGURE_WIDTH, headerWidth + SPACING.sm) * fontScale };
+  });
+  const labelWidth = Math.max(
+    ...REPORTING_ROLES.map(role => estimateMinTextWidth(t(`roles.${role}`), 'secondary')),
+  );
+  const tableWidth = columns.reduce((sum, column) => sum + column.width, labelWidth * fontScale);
+  const isStacked = tableWidth > width - HORIZONTAL_INSET;
   return (
     <View style={styles.table}>
       {!isStacked && (
         <View aria-hidden style={styles.row}>
-          {figures.map((figure, index) => (
+          {columns.map((column, index) => (
             <AppText
-              key={figure}
+              key={column.figure}
               variant="label"
               color="textMuted"
-              style={[styles.figure, index === 0 && styles.firstHeader]}
+              style={[styles.figure, index === 0 ? styles.label : { width: column.width }]}
             >
-              {t(`figures.${figure}`)}
+              {t(`figures.${column.figure}`)}
             </AppText>
           ))}
         </View>
@@ -57,9 +64,9 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
         <TotalsRow
           key={role}
           label={t(`roles.${role}`)}
-          cells={figures.map(figure => ({
-            figure,
-            value: isFigureTotalled(figure, role) ? totals[role][figure] : null,
+          cells={columns.map(column => ({
+            ...column,
+            value: isFigureTotalled(column.figure, role) ? totals[role][column.figure] : null,
           }))}
           isStacked={isStacked}
         />
@@ -67,7 +74,7 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
       {hasTotalRow && (
         <TotalsRow
           label={t('totals.total')}
-          cells={figures.map(figure => ({ figure, value: sumFigure(totals, figure) }))}
+          cells={columns.map(column => ({ ...column, value: sumFigure(totals, column.figure) }))}
           isStacked={isStacked}
           isTotal
         />
@@ -106,8 +113,8 @@ function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactE
           <AppText variant={variant} style={styles.label}>
             {label}
           </AppText>
-          {cells.map(({ figure, value }) => (
-            <AppText key={figure} variant={variant} style={styles.figure}>
+          {cells.map(({ figure, value, width }) => (
+            <AppText key={figure} variant={variant} style={[styles.figure, { width }]}>
               {value === null ? '–' : formatNumber(value)}
             </AppText>
           ))}
@@ -123,8 +130,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   total: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
   details: { flexDirection: 'row', flexWrap: 'wrap' },
   detail: { minWidth: '50%', paddingRight: SPACING.sm },
-  label: { flex: LABEL_WIDTH },
-  figure: { flex: FIGURE_WIDTH, textAlign: 'right' },
-  // The label column has no header, so the first and longest header also spans it.
-  firstHeader: { flex: LABEL_WIDTH + FIGURE_WIDTH },
+  label: { flex: 1 },
+  figure: { textAlign: 'right' },
 }));
