@@ -167,3 +167,16 @@ test('member_deleted erases the phone', async () => {
 
   expect(await phone.services.databaseDriver.hasDatabase()).toBe(false);
 });
+
+test('a sync during a second sign-in does not delete the new token', async () => {
+  const { keystore } = phone.services;
+  const session = server.createSession();
+  jest.spyOn(keystore, 'setSecret').mockImplementationOnce(async (name, value) => {
+    await keystore.setSecret(name, value);
+    await phone.runSync();
+  });
+
+  await phone.store.dispatch(startSession(session));
+
+  expect(await keystore.getSecret('sessionToken')).toBe(session.token);
+});

@@ -45,12 +45,20 @@ export function restoreSession(): AppThunk<Promise<void>> {
 }
 
 /** Stores a sign-in. Another member's local data is erased first, so the caller warns about it. */
-export function startSession({
-  token,
-  ...profile
-}: Schemas['SignInResponse']): AppThunk<Promise<void>> {
+export function startSession(response: Schemas['SignInResponse']): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const previousToken = getState().session.token;
+    try {
+      await dispatch(storeSession(response));
+    } finally {
+      // Last, because a 401 for the current token deletes whichever one the keystore holds.
+      dispatch(revokeToken(previousToken));
+    }
+  };
+}
+
+function storeSession({ token, ...profile }: Schemas['SignInResponse']): AppThunk<Promise<void>> {
   return async (dispatch, getState, context) => {
-    dispatch(revokeToken(getState().session.token));
     const storedProfile = getState().session.profile;
     if (!storedProfile || !isSameMember(storedProfile, profile)) {
       await dispatch(eraseLocalData());
