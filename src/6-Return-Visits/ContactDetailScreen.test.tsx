@@ -155,6 +155,19 @@ describe('Edit visit', () => {
     expect(await screen.findByText('Works days')).toBeVisible();
   });
 
+  test('Undo is withdrawn when the session ends', async () => {
+    const { server } = await openDetail();
+    await pressButton(/Works nights/);
+    await pressButton('Delete visit');
+    await screen.findByRole('button', { name: 'Undo' });
+
+    server.failure = { status: 401, code: 'invalid_token' };
+    server.broadcastMessage({ type: 'change', scope: 'records' });
+
+    await screen.findByLabelText('Congregation code');
+    expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+  });
+
   test('Undo restores a deleted visit with its note', async () => {
     await openDetail();
     await pressButton(/Works nights/);

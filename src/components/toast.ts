@@ -48,6 +48,13 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   showToast(message, { type: 'success', visibilityTime: LONG_DURATION_MS, props });
 }
 
+export function hideUndoToast(): void {
+  if (visibleToast?.props?.onUndo) {
+    visibleToast = null;
+    Toast.hide();
+  }
+}
+
 /** Shows the visible toast again in the topmost `ToastHost`, after its own host has unmounted. */
 export function moveToastToTopHost(): void {
   const toast = visibleToast;

@@ -1,5 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { SignInCodeScreen } from '../1-Sign-In/SignInCodeScreen';
 import { SignInLinkScreen } from '../1-Sign-In/SignInLinkScreen';
 import { SignInScreen } from '../1-Sign-In/SignInScreen';
@@ -29,6 +29,7 @@ import { LocalDataScreen } from '../9-Settings/LocalDataScreen';
 import { PasswordScreen } from '../9-Settings/PasswordScreen';
 import { SettingsScreen } from '../9-Settings/SettingsScreen';
 import { SyncStatusScreen } from '../9-Settings/SyncStatusScreen';
+import { hideUndoToast } from '../components/toast';
 import { useAppSelector } from '../state/hooks';
 import { selectSessionStatus } from '../state/sessionSlice';
 import { BottomBar } from './BottomBar';
@@ -53,6 +54,8 @@ export function RootStack(): ReactElement {
   const isSignedIn = status === 'signedIn';
   const isSecretary = useAppSelector(state => state.session.profile?.member.role === 'secretary');
   const token = useAppSelector(state => state.session.token);
+  // Undo would otherwise save one member's record in the next member's database.
+  useEffect(hideUndoToast, [token]);
 
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
