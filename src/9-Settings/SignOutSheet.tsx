@@ -4,6 +4,7 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { showFailureToast } from '../components/toast';
 import { isUnsent } from '../domain/syncedRecords';
 import { describeUnsentRecords } from '../i18n/describeUnsentRecords';
+import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { signOut } from '../state/sessionThunks';
 import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
@@ -13,7 +14,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const dispatch = useAppDispatch();
   // An ended session can mean a restored backup, which lacks records that had synced.
   const hasSession = useAppSelector(state => state.session.token !== null);
-  const { data: records = [], isLoading } = useListUnsyncedRecordsQuery();
+  const { data: records = [], error, isLoading } = useListUnsyncedRecordsQuery();
   const unsentRecords = records.filter(isUnsent);
   const hasUnsentRecords = unsentRecords.length > 0;
 
@@ -34,6 +35,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       }
       cancelLabel={t('signOut.cancel')}
       confirmLabel={t('signOut.confirm')}
+      errorMessage={error && getErrorMessage(error)}
       onConfirm={() => dispatch(signOut()).catch(showFailureToast)}
       onCancel={onClose}
     />
