@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import { Badge, type BadgeProps } from '../components/Badge';
+import { useChangeAnnouncement } from '../components/useChangeAnnouncement';
 import type { SyncState } from '../domain/records';
 import type { Change } from '../domain/syncedRecords';
 import { useAppSelector } from '../state/hooks';
@@ -34,15 +35,7 @@ function SyncButton({
     rejectedCount > 0
       ? t('sync.rejected', { status: badge.label, count: rejectedCount })
       : badge.label;
-
-  const announcedLabel = useRef(label);
-  useEffect(() => {
-    if (label !== announcedLabel.current) {
-      announcedLabel.current = label;
-      // Without `queue`, VoiceOver cuts off the toast of the save that changed the label.
-      AccessibilityInfo.announceForAccessibilityWithOptions(label, { queue: true });
-    }
-  }, [label]);
+  useChangeAnnouncement(label);
 
   return (
     <Pressable

@@ -9,6 +9,7 @@ import { IconButton } from './IconButton';
 import { KeyboardScrollView } from './KeyboardScrollView';
 import { ToastHost } from './ToastHost';
 import { useAnimatedNumber } from './useAnimatedNumber';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 const SLIDE_DISTANCE = 160;
 
@@ -49,6 +50,7 @@ function SheetModal({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  useChangeAnnouncement(title);
   const progress = useAnimatedNumber(1, 0);
   const translateY = progress.interpolate({ inputRange: [0, 1], outputRange: [SLIDE_DISTANCE, 0] });
 

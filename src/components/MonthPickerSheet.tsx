@@ -17,6 +17,7 @@ import { BottomSheet } from './BottomSheet';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import { PeriodSwitcher } from './PeriodSwitcher';
+import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 export interface MonthChoiceProps {
   value: Month;
@@ -64,6 +65,7 @@ function MonthGrid({
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [year, setYear] = useState(getYear(value));
+  useChangeAnnouncement(String(year));
   return (
     <>
       <PeriodSwitcher
@@ -78,7 +80,7 @@ function MonthGrid({
           onPress: () => setYear(year + 1),
         }}
       >
-        <AppText variant="title" isCentered aria-live="polite">
+        <AppText variant="title" isCentered>
           {year}
         </AppText>
       </PeriodSwitcher>
