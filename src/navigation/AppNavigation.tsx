@@ -7,7 +7,7 @@ import { useEffect, useMemo, type ReactElement } from 'react';
 import { useServices } from '../platform/ServicesContext';
 import { ErrorBoundary } from '../startup/ErrorBoundary';
 import { useTheme } from '../theme';
-import { RootStack } from './RootStack';
+import { SessionStack } from './SessionStack';
 import { openLink } from './deepLinks';
 import type { RouteParams } from './routes';
 
@@ -33,7 +33,7 @@ export function AppNavigation(): ReactElement {
     // The boundary is below the effect, so recovering does not open the launch link again.
     <ErrorBoundary>
       <NavigationContainer ref={navigation} theme={navigationTheme}>
-        <RootStack />
+        <SessionStack />
       </NavigationContainer>
     </ErrorBoundary>
   );

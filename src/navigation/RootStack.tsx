@@ -31,7 +31,7 @@ import { SettingsScreen } from '../9-Settings/SettingsScreen';
 import { SyncStatusScreen } from '../9-Settings/SyncStatusScreen';
 import { hideUndoToast } from '../components/toast';
 import { useAppSelector } from '../state/hooks';
-import { selectSessionStatus } from '../state/sessionSlice';
+import type { SessionStatus } from '../state/sessionSlice';
 import { BottomBar } from './BottomBar';
 import type { RouteParams } from './routes';
 
@@ -49,8 +49,7 @@ function renderSectionLayout({ children }: { children: ReactNode }): ReactElemen
 }
 
 /** The session decides which screens exist; the stack drops a screen when its condition ends. */
-export function RootStack(): ReactElement {
-  const status = useAppSelector(selectSessionStatus);
+export function RootStack({ status }: { status: SessionStatus }): ReactElement {
   const isSignedIn = status === 'signedIn';
   const isSecretary = useAppSelector(state => state.session.profile?.member.role === 'secretary');
   const token = useAppSelector(state => state.session.token);

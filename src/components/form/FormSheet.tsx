@@ -1,8 +1,8 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { BottomSheet, type BottomSheetProps } from '../BottomSheet';
 import { useDiscardSheet } from './useDiscardSheet';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface FormSheetProps extends BottomSheetProps {
   isDirty: boolean;
@@ -29,7 +29,7 @@ export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps): 
   }
 
   // A notification's link can remove the screen under the sheet.
-  usePreventRemove(isDirty, requestConfirmation);
+  useUnsavedChanges(isDirty, requestConfirmation);
 
   // Both share one modal: when two nested ones unmount together, iOS dismisses only the inner one.
   return isConfirming ? (

@@ -1,8 +1,9 @@
-import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useNavigation, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { BottomSheet } from '../BottomSheet';
 import { useDiscardSheet } from './useDiscardSheet';
+import { useUnsavedChanges } from './useUnsavedChanges';
 
 interface DiscardGuard {
   /** Render this anywhere in the screen. */
@@ -18,7 +19,7 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
   // A ref, because the screen navigates before it renders again.
   const isDisabled = useRef(false);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
+  useUnsavedChanges(isDirty, ({ data: { action } }) => {
     if (isDisabled.current) {
       navigation.dispatch(action);
     } else {
