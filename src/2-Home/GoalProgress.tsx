@@ -48,7 +48,11 @@ export function GoalProgress({ summary, goalHours }: GoalProgressProps): ReactEl
       />
       <View style={styles.captions}>
         <SplitRow>
-          <AppText variant="secondary" color={isReached ? 'success' : 'textMuted'}>
+          <AppText
+            variant="secondary"
+            color={isReached ? 'success' : 'textMuted'}
+            style={styles.remaining}
+          >
             {isReached
               ? t('pace.reached', { goalHours })
               : t('pace.remaining', {
@@ -74,5 +78,6 @@ export function GoalProgress({ summary, goalHours }: GoalProgressProps): ReactEl
 }
 
 const styles = StyleSheet.create({
+  remaining: { flexShrink: 1 },
   captions: { gap: SPACING.xs },
 });

@@ -12,9 +12,7 @@ interface ScreenScrollProps extends ScrollOptions {
 export function ScreenScroll({ children, ...scrollOptions }: ScreenScrollProps): ReactElement {
   const { contentContainerStyle, ...scrollProps } = useScrollProps(scrollOptions);
   return (
-    // Focusable, so that a hardware keyboard can scroll content that has no controls.
     <KeyboardScrollView
-      tabIndex={0}
       contentContainerStyle={[contentContainerStyle, styles.content]}
       {...scrollProps}
     >

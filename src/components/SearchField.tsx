@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
+import { FieldFrame } from './form/FieldFrame';
+import { LARGE_FONT_SCALE } from './textMetrics';
 
 export interface SearchFieldProps {
   /** Also the field's name for screen readers. */
@@ -12,12 +15,14 @@ export interface SearchFieldProps {
 
 export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
   const { t } = useTranslation();
-  return (
+  // A placeholder cannot wrap, so with large text it becomes a label.
+  const isLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const input = (
     <TextBox
       role="searchbox"
       aria-label={placeholder}
       icon="search"
-      placeholder={placeholder}
+      placeholder={isLargeText ? undefined : placeholder}
       value={value}
       onChangeText={onChange}
       autoCapitalize="none"
@@ -36,4 +41,5 @@ export function SearchField({ placeholder, value, onChange }: SearchFieldProps):
       }
     />
   );
+  return isLargeText ? <FieldFrame label={placeholder}>{input}</FieldFrame> : input;
 }

@@ -14,18 +14,20 @@ interface StatisticProps {
 
 /** A figure over its label. It belongs in a `StatisticRow`. */
 export function Statistic({ value, label, color }: StatisticProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   // A narrow row wraps the label between words, and never breaks the figure.
   const minWidth = Math.max(
     MIN_WIDTH,
     estimateTextWidth(value, 'statistic'),
     estimateMinTextWidth(label, 'secondary'),
   );
+  const layout = { flexBasis: fontScale > 1 ? undefined : minWidth, flexGrow: label.length };
   return (
     <View
       accessible
       role="group"
       aria-label={`${label}: ${value}`}
-      style={[styles.statistic, { minWidth }]}
+      style={[styles.statistic, layout]}
     >
       <AppText variant="statistic" color={color}>
         {value}
@@ -39,12 +41,10 @@ export function Statistic({ value, label, color }: StatisticProps): ReactElement
 
 /** Columns of figures, which wrap when the text is large. */
 export function StatisticRow({ children }: { children: ReactNode }): ReactElement {
-  const { fontScale } = useWindowDimensions();
-  return <View style={[styles.row, fontScale > 1 && styles.wrapping]}>{children}</View>;
+  return <View style={styles.row}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
-  statistic: { flexGrow: 1, flexShrink: 1 },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  wrapping: { flexWrap: 'wrap', columnGap: SPACING.lg },
+  statistic: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
 });

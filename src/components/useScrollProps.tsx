@@ -18,6 +18,8 @@ export function useScrollProps({
 }: ScrollOptions): ScrollViewProps {
   const { colors } = useTheme();
   return {
+    // Focusable, so that a hardware keyboard can scroll content that has no controls.
+    tabIndex: 0,
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [styles.content, hasAddButton && styles.aboveAddButton],
     refreshControl: onRefresh && (

@@ -9,6 +9,6 @@ export function listTimeZoneOptions(selectedZone: string): Option<string>[] {
   return [...new Set([selectedZone, ...countryZones.sort()])].map(timeZone => ({
     value: timeZone,
     label: formatTimeZone(timeZone),
-    description: timeZone.replace(/_/g, ' '),
+    description: timeZone.replace(/_/g, ' ').replace(/\//g, ' / '),
   }));
 }

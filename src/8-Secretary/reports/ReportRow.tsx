@@ -42,7 +42,7 @@ export const ReportRow = memo(function ReportRowContent({
         countedMonth !== listMonth && t('summary.countsIn', { month: formatMonth(countedMonth) }),
         describeReport(report),
       ])}
-      numberOfLines={3}
+      numberOfLines={5}
       trailing={report.status === 'late' && <ReportStatusBadge status="late" />}
       onPress={memberId ? () => openCorrection(memberId) : undefined}
     />

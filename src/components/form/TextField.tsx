@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useFormatters } from '../../i18n/formatters';
 import { TextBox, type TextBoxProps } from '../TextBox';
+import { LARGE_FONT_SCALE } from '../textMetrics';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 
@@ -19,11 +21,15 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
   rules,
   label,
   hint,
+  placeholder,
   maxLength,
   ...inputProps
 }: TextFieldProps<Values, Name>): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
+  const { fontScale } = useWindowDimensions();
+  // A single line's placeholder cannot wrap, so with large text it becomes the hint.
+  const isPlaceholderHint = fontScale >= LARGE_FONT_SCALE && !inputProps.multiline;
   const lengthRule = maxLength && {
     value: maxLength,
     message: t('form.tooLong', { maxLength: formatNumber(maxLength) }),
@@ -34,10 +40,15 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
     rules: { maxLength: lengthRule, ...rules },
   });
   return (
-    <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={label}
+      hint={isPlaceholderHint ? (hint ?? placeholder) : hint}
+      errorMessage={fieldState.error?.message}
+    >
       <TextBox
         ref={field.ref}
         aria-label={label}
+        placeholder={isPlaceholderHint ? undefined : placeholder}
         value={field.value ?? ''}
         onChangeText={field.onChange}
         onBlur={field.onBlur}
