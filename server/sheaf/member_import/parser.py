@@ -80,7 +80,9 @@ def build_row_count_error() -> BadRequestError:
 
 
 def decode_text(content: bytes) -> str:
-    match = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"]).best()
+    matches = from_bytes(content, cp_isolation=["utf_8", "utf_16", "cp1252"])
+    # Names in several scripts can rank below their own misreading as Windows-1252.
+    match = min(matches, key=lambda candidate: candidate.encoding != "utf_8", default=None)
     if match is None:
         raise BadRequestError(
             ErrorCode.IMPORT_FILE_UNREADABLE, "The file is not UTF-8, UTF-16 or Windows-1252 text."

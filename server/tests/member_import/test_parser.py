@@ -20,6 +20,12 @@ def test_accents_survive_each_encoding(encoding):
     assert parse_members(SAMPLE, encoding) == SAMPLE_MEMBERS
 
 
+def test_utf_8_names_in_several_scripts_are_not_read_as_windows_1252():
+    members = parse_members("Name\nZoë Иван\nBob Þór\n")
+
+    assert [name for name, *_ in members] == ["Zoë Иван", "Bob Þór"]
+
+
 @pytest.mark.parametrize(
     "text",
     [
