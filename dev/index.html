@@ -27,6 +27,11 @@
       body > div > * {
         pointer-events: auto;
       }
+      /* A phone keeps the layout of a covered screen. `display: none` would discard it. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+      }
       input,
       textarea {
         outline: none;
