@@ -13,17 +13,29 @@ export interface Transaction {
 
 type Operation<Result> = (transaction: Transaction) => Promise<Result>;
 
-// The queue belongs to the connection, which the widget's task can share with the running app.
-const lastOperationByConnection = new WeakMap<DatabaseConnection, Promise<unknown>>();
+/** Neither promise rejects. */
+interface Queue {
+  writesSettled: Promise<void>;
+  operationsSettled: Promise<void>;
+}
 
-/** Runs operations on one connection, one at a time. */
+// The queue belongs to the connection, which the widget's task can share with the running app.
+const queueByConnection = new WeakMap<DatabaseConnection, Queue>();
+
+/** Runs operations on one connection, in order. A write runs alone; consecutive reads overlap. */
 export class Database {
   private readonly db: Transaction['db'];
+  private readonly queue: Queue;
 
   constructor(
     private readonly connection: DatabaseConnection,
     private readonly cipher: FieldCipher,
   ) {
+    this.queue = queueByConnection.get(connection) ?? {
+      writesSettled: Promise.resolve(),
+      operationsSettled: Promise.resolve(),
+    };
+    queueByConnection.set(connection, this.queue);
     this.db = drizzle(
       async (sql, parameters, method) => {
         const rows = await connection.executeStatement(sql, parameters);
@@ -37,25 +49,36 @@ export class Database {
 
   /** Runs reads. No write can come between them, so they need no BEGIN and COMMIT. */
   runQuery<Result>(operation: Operation<Result>): Promise<Result> {
-    return this.enqueueTask(() => operation({ db: this.db, cipher: this.cipher }));
+    return this.enqueueTask(this.queue.writesSettled, () =>
+      operation({ db: this.db, cipher: this.cipher }),
+    );
   }
 
   /** Commits all of `operation`'s writes, or none of them if it rejects. */
   runTransaction<Result>(operation: Operation<Result>): Promise<Result> {
-    return this.enqueueTask(() =>
+    const result = this.enqueueTask(this.queue.operationsSettled, () =>
       this.db.transaction(db => operation({ db, cipher: this.cipher })),
     );
-  }
-
-  async waitUntilIdle(): Promise<void> {
-    await Promise.allSettled([lastOperationByConnection.get(this.connection)]);
-  }
-
-  private enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
-    const result = this.waitUntilIdle().then(task).catch(rethrowWithoutBoundValues);
-    lastOperationByConnection.set(this.connection, result);
+    this.queue.writesSettled = this.queue.operationsSettled;
     return result;
   }
+
+  waitUntilIdle(): Promise<void> {
+    return this.queue.operationsSettled;
+  }
+
+  private enqueueTask<Result>(
+    precondition: Promise<void>,
+    task: () => Promise<Result>,
+  ): Promise<Result> {
+    const result = precondition.then(task).catch(rethrowWithoutBoundValues);
+    this.queue.operationsSettled = waitUntilSettled([this.queue.operationsSettled, result]);
+    return result;
+  }
+}
+
+async function waitUntilSettled(promises: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(promises);
 }
 
 /** Drizzle's error messages list the bound values, which are the member's private data. */

@@ -16,6 +16,7 @@ import { deletePhoto, savePhoto } from './photoRepository';
 import {
   findRecord,
   getPendingColumns,
+  ROWS_PER_STATEMENT,
   saveLocalEdit,
   selectRecords,
   upsertRecords,
@@ -29,24 +30,48 @@ export interface ContactEdit extends Edit<ContactFields> {
 }
 
 /** Orders by next visit. Among equals, inactive contacts come last and the recently seen first. */
-export async function listContacts({ db, cipher }: Transaction): Promise<ContactSummary[]> {
+export async function listContacts(transaction: Transaction): Promise<ContactSummary[]> {
+  const { db } = transaction;
   const lastVisitQuery = db
     .select({ date: max(visits.date) })
     .from(visits)
     .where(isVisitOf(contacts.id));
   const lastVisitDate = sql<string | null>`${lastVisitQuery}`.as('last_visit_date');
-  const { id, label, address, topics, nextVisitAt, status } = contacts;
   const rows = await db
-    .select({ id, label, address, topics, nextVisitAt, status, lastVisitDate })
+    .select({ id: contacts.id, lastVisitDate })
     .from(contacts)
     .where(eq(contacts.deleted, false))
     .orderBy(
-      nextVisitAt,
-      inArray(status, INACTIVE_STATUSES),
+      contacts.nextVisitAt,
+      inArray(contacts.status, INACTIVE_STATUSES),
       desc(sql`coalesce(${lastVisitDate}, ${contacts.updatedAt})`),
-      label,
+      contacts.label,
     );
-  return rows.map(row => ({ ...row, address: cipher.decryptText(row.address) }));
+
+  const summaries: ContactSummary[] = [];
+  for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(index, index + ROWS_PER_STATEMENT);
+    summaries.push(...(await addContactFields(transaction, batch)));
+  }
+  return summaries;
+}
+
+/** Keeps the order of `rows`. */
+async function addContactFields(
+  { db, cipher }: Transaction,
+  rows: Pick<ContactSummary, 'id' | 'lastVisitDate'>[],
+): Promise<ContactSummary[]> {
+  const { id, label, address, topics, nextVisitAt, status } = contacts;
+  const ids = rows.map(row => row.id);
+  const fieldRows = await db
+    .select({ id, label, address, topics, nextVisitAt, status })
+    .from(contacts)
+    .where(inArray(id, ids));
+  const fieldsById = new Map(fieldRows.map(fields => [fields.id, fields]));
+  return rows.flatMap(row => {
+    const fields = fieldsById.get(row.id);
+    return fields ? { ...row, ...fields, address: cipher.decryptText(fields.address) } : [];
+  });
 }
 
 /** Lists the topics of all contacts, the most used first. */

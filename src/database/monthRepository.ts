@@ -15,6 +15,9 @@ import type { Transaction } from './Database';
 import { selectRecords } from './recordRepository';
 import { contacts, logEntries, monthSettings, visits } from './schema';
 
+/** The part of `MonthRecords` that saving a log entry cannot change. */
+export type NonEntryRecords = Omit<MonthRecords, 'entryTotals'>;
+
 const IS_STUDY_VISIT = and(
   eq(visits.contactId, contacts.id),
   eq(visits.deleted, false),
@@ -24,13 +27,20 @@ const IS_STUDY_VISIT = and(
 
 /** SQLite adds up entries and visits from their indexes, so only one row a month is read. */
 export async function getMonthRecords(transaction: Transaction): Promise<MonthRecords> {
-  const [entryTotals, visitTotals, reports, settings] = await Promise.all([
+  const [entryTotals, nonEntryRecords] = await Promise.all([
     listEntryTotals(transaction),
+    getNonEntryRecords(transaction),
+  ]);
+  return { entryTotals, ...nonEntryRecords };
+}
+
+export async function getNonEntryRecords(transaction: Transaction): Promise<NonEntryRecords> {
+  const [visitTotals, reports, settings] = await Promise.all([
     listVisitTotals(transaction),
     selectRecords(transaction, 'reports'),
     selectRecords(transaction, 'monthSettings', eq(monthSettings.deleted, false)),
   ]);
-  return { entryTotals, visitTotals, reports, monthSettings: settings };
+  return { visitTotals, reports, monthSettings: settings };
 }
 
 /** The figures that Home shows, for code that runs without the store. */
@@ -66,7 +76,7 @@ function extractMonth(dateColumn: SQLiteColumn): SQL<Month> {
   return sql`substr(${dateColumn}, 1, 7)`;
 }
 
-function listEntryTotals({ db }: Transaction): Promise<EntryTotals[]> {
+export function listEntryTotals({ db }: Transaction): Promise<EntryTotals[]> {
   const { date, minutes, returnVisits, isCredit, deleted } = logEntries;
   return db
     .select({

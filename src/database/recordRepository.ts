@@ -29,8 +29,8 @@ export const RECORD_TABLES: Record<RecordType, RecordTable> = {
   talks: { table: talks, keyColumn: talks.id },
 };
 
-// Encrypting rows and building their statement blocks the JavaScript thread.
-const ROWS_PER_STATEMENT = 50;
+/** The cipher blocks the JavaScript thread, which is free again while each statement runs. */
+export const ROWS_PER_STATEMENT = 50;
 
 export async function selectRecords<Type extends RecordType>(
   { db, cipher }: Transaction,

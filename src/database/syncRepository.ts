@@ -1,5 +1,5 @@
 // The transitions of `syncState`.
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import type { Role, Stored, SyncState } from '../domain/records';
 import {
   CHANGE_TYPES,
@@ -37,13 +37,22 @@ export async function listUnsyncedChanges(transaction: Transaction): Promise<Cha
 /** Lists pending, conflicting and rejected records, in push order. */
 export async function listUnsyncedRecords(transaction: Transaction): Promise<TypedRecord[]> {
   const unsyncedRecords: TypedRecord[] = [];
-  for (const type of RECORD_TYPES) {
+  for (const type of await listUnsyncedTypes(transaction)) {
     const { table } = RECORD_TABLES[type];
     for (const record of await selectRecords(transaction, type, IS_UNSYNCED, table.updatedAt)) {
       unsyncedRecords.push({ type, record } as TypedRecord);
     }
   }
   return unsyncedRecords;
+}
+
+/** Most tables have no unsynced row, so one statement finds those that are worth reading. */
+async function listUnsyncedTypes({ db }: Transaction): Promise<RecordType[]> {
+  const columns = RECORD_TYPES.map(
+    type => sql`exists (select 1 from ${RECORD_TABLES[type].table} where ${IS_UNSYNCED})`,
+  );
+  const flags = await db.get<number[]>(sql`select ${sql.join(columns, sql`, `)}`);
+  return RECORD_TYPES.filter((_type, index) => flags[index]);
 }
 
 /** A row that was edited while its push was in flight is left pending. */

@@ -1,15 +1,24 @@
-import { getMonthRecords, listStudyNames } from '../database/monthRepository';
+import {
+  getNonEntryRecords,
+  listEntryTotals,
+  listStudyNames,
+  type NonEntryRecords,
+} from '../database/monthRepository';
 import { updateMonthSettings, type MonthSettingChange } from '../database/monthSettingRepository';
-import type { MonthRecords } from '../domain/monthSummary';
+import type { EntryTotals } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
 import { localApi, readDatabase, writeDatabase } from './localApi';
 
-/** Screens read `getMonthRecords` through the hooks in `monthSummaryHooks.ts`. */
+/** Screens read the first two queries through the hooks in `monthSummaryHooks.ts`. */
 export const monthEndpoints = localApi.injectEndpoints({
   endpoints: build => ({
-    getMonthRecords: build.query<MonthRecords, void>({
-      queryFn: readDatabase(getMonthRecords),
-      providesTags: ['logEntries', 'contacts', 'visits', 'reports', 'monthSettings'],
+    listEntryTotals: build.query<EntryTotals[], void>({
+      queryFn: readDatabase(listEntryTotals),
+      providesTags: ['logEntries'],
+    }),
+    getNonEntryRecords: build.query<NonEntryRecords, void>({
+      queryFn: readDatabase(getNonEntryRecords),
+      providesTags: ['contacts', 'visits', 'reports', 'monthSettings'],
     }),
     listStudyNames: build.query<string[], Month>({
       queryFn: readDatabase(listStudyNames),
@@ -23,5 +32,9 @@ export const monthEndpoints = localApi.injectEndpoints({
   }),
 });
 
-export const { useGetMonthRecordsQuery, useListStudyNamesQuery, useUpdateMonthSettingsMutation } =
-  monthEndpoints;
+export const {
+  useListEntryTotalsQuery,
+  useGetNonEntryRecordsQuery,
+  useListStudyNamesQuery,
+  useUpdateMonthSettingsMutation,
+} = monthEndpoints;

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { summarizeMonth, type MonthSummary, type SummaryInput } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
 import { useCongregationDate, useProfile, useToday } from './hooks';
-import { useGetMonthRecordsQuery } from './monthEndpoints';
+import { useGetNonEntryRecordsQuery, useListEntryTotalsQuery } from './monthEndpoints';
 
 interface QueryResult<Data> {
   /** Undefined until the first read succeeds. */
@@ -16,18 +16,26 @@ interface QueryResult<Data> {
  * record, the profile or the date changes, so it is the only dependency that a `useMemo` needs.
  */
 export function useSummaryInput(): QueryResult<SummaryInput> {
-  const { records, error, refetch } = useGetMonthRecordsQuery(undefined, {
-    // Without `isFetching`, a refetch that changes nothing causes no render.
-    selectFromResult: result => ({ records: result.data, error: result.error }),
+  // Without `isFetching`, a refetch that changes nothing causes no render.
+  const { entryTotals, ...entryQuery } = useListEntryTotalsQuery(undefined, {
+    selectFromResult: ({ data, error }) => ({ entryTotals: data, error }),
+  });
+  const { records, ...recordQuery } = useGetNonEntryRecordsQuery(undefined, {
+    selectFromResult: ({ data, error }) => ({ records: data, error }),
   });
   const profile = useProfile();
   const today = useToday();
   const congregationDate = useCongregationDate();
   const data = useMemo(
-    () => records && { ...records, ...profile, today, congregationDate },
-    [records, profile, today, congregationDate],
+    () =>
+      entryTotals && records && { entryTotals, ...records, ...profile, today, congregationDate },
+    [entryTotals, records, profile, today, congregationDate],
   );
-  return { data, error, refetch };
+  return {
+    data,
+    error: entryQuery.error ?? recordQuery.error,
+    refetch: () => Promise.all([entryQuery.refetch(), recordQuery.refetch()]),
+  };
 }
 
 export function useMonthSummary(month: Month): QueryResult<MonthSummary> {
