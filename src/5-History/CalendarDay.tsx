@@ -1,5 +1,5 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
@@ -20,6 +20,8 @@ interface CalendarDayProps {
   today: CalendarDate;
   entries: LogEntry[];
   isNarrow: boolean;
+  /** A prop, because mounting `useTranslation` 31 times would delay the screen. */
+  t: TFunction<'history'>;
   onSelect?(date: CalendarDate): void;
 }
 
@@ -34,8 +36,7 @@ function getTextColor({ date, today, entries }: CalendarDayProps): ColorName {
 }
 
 export function CalendarDay(props: CalendarDayProps): ReactElement {
-  const { date, today, entries, isNarrow, onSelect } = props;
-  const { t } = useTranslation('history');
+  const { date, today, entries, isNarrow, t, onSelect } = props;
   const { formatDate, formatDuration, formatHours, formatNumber } = useFormatters();
   const styles = useStyles();
   const color = getTextColor(props);

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { getMonthOfDate } from '../domain/calendar';
@@ -25,6 +26,7 @@ export function MonthCalendar({
   entriesByDate,
   onSelect,
 }: MonthCalendarProps): ReactElement {
+  const { t } = useTranslation('history');
   const { firstDayOfWeek, formatDate } = useFormatters();
   const { width, fontScale } = useWindowDimensions();
   const weeks = listCalendarWeeks(month, firstDayOfWeek);
@@ -47,6 +49,7 @@ export function MonthCalendar({
                 today={today}
                 entries={entriesByDate.get(date) ?? []}
                 isNarrow={width / fontScale < NARROW_WIDTH}
+                t={t}
                 onSelect={onSelect}
               />
             ) : (

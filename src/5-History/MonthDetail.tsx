@@ -66,7 +66,7 @@ export function MonthDetail({ summary, entries }: MonthDetailProps): ReactElemen
     <>
       <SectionedList
         {...refreshProps}
-        initialItemCount={7}
+        initialItemCount={4}
         hasAddButton={canAddEntry}
         sections={[{ key: 'entries', title: t('entries.title'), data: entries }]}
         getItemKey={entry => entry.id}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { textStyles, useTheme, type ColorName, type TextVariant } from '../theme';
+import { createThemedStyles, textStyles, type ColorName, type TextVariant } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -26,15 +26,19 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? MAX_FONT_SCALE}
-      style={[textStyles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[textStyles[variant], colorStyles[color], isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
+
+const useColorStyles = createThemedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   centered: { textAlign: 'center' },

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTheme, type ColorName } from '../theme';
 
 export type IconName = IoniconsIconName;
@@ -12,7 +12,12 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 22, color = 'accent', label }: IconProps): ReactElement {
+export const Icon = memo(function IconContent({
+  name,
+  size = 22,
+  color = 'accent',
+  label,
+}: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <Ionicons
@@ -24,4 +29,4 @@ export function Icon({ name, size = 22, color = 'accent', label }: IconProps): R
       aria-hidden={!label}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import type { Action } from './Button';
@@ -34,6 +34,18 @@ interface SectionedListProps<Item> extends ScrollOptions {
   onEndReached?(): void;
 }
 
+function truncateSections<Item>(
+  sections: readonly ListSection<Item>[],
+  maxItemCount: number,
+): ListSection<Item>[] {
+  let remainingCount = maxItemCount;
+  return sections.map(section => {
+    const data = section.data.slice(0, remainingCount);
+    remainingCount -= data.length;
+    return { ...section, data };
+  });
+}
+
 /** The app's virtualized list. */
 export function SectionedList<Item>({
   sections,
@@ -45,18 +57,23 @@ export function SectionedList<Item>({
   filters,
   empty,
   footer,
-  initialItemCount = 12,
+  initialItemCount = 10,
   onEndReached,
   ...scrollOptions
 }: SectionedListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(scrollOptions);
+  // A keystroke first renders one screenful of matches, not the list's whole window of rows.
+  const isSearchChanging = useDeferredValue(search?.value) !== search?.value;
+  const renderedSections = isSearchChanging
+    ? truncateSections(sections, initialItemCount)
+    : sections;
   return (
     <SectionList<Item, ListSection<Item>>
       {...scrollProps}
-      sections={sections.filter(section => section.data.length > 0)}
+      sections={renderedSections.filter(section => section.data.length > 0)}
       keyExtractor={getItemKey}
       initialNumToRender={initialItemCount}
-      windowSize={7}
+      windowSize={5}
       stickySectionHeadersEnabled={false}
       onEndReached={onEndReached}
       ListHeaderComponent={

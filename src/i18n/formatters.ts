@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
-import { useTranslation } from 'react-i18next';
+import { useSyncExternalStore } from 'react';
 import { countDaysBetween, getFirstDate } from '../domain/calendar';
 import type { CalendarDate, Instant, Month } from '../domain/records';
 import { getFirstDayOfWeek } from './firstDayOfWeek';
@@ -130,22 +130,26 @@ const getLocaleFormatters = memoize((locale: string): Formatters => {
     (style: InstantStyle) =>
       new Intl.DateTimeFormat(locale, { ...INSTANT_STYLES[style], timeZone: 'UTC' }),
   );
+  // On Hermes each `format` call crosses into Java or Objective-C, and screens repeat few dates.
+  const getDateFormatter = memoize((style: DateStyle | MonthStyle) =>
+    memoize((date: CalendarDate) => getDateFormat(style).format(new Date(date))),
+  );
   const formatNumber = (value: number, maximumFractionDigits = 2): string =>
     getNumberFormat(maximumFractionDigits).format(value);
+  const addHourUnit = memoize((hours: string) => t('units.hours', { hours }));
 
   return {
     firstDayOfWeek: getFirstDayOfWeek(locale),
-    formatDate: (date, style) => getDateFormat(style).format(new Date(date)),
-    formatMonth: (month, style = 'month') =>
-      getDateFormat(style).format(new Date(getFirstDate(month))),
+    formatDate: (date, style) => getDateFormatter(style)(date),
+    formatMonth: (month, style = 'month') => getDateFormatter(style)(getFirstDate(month)),
     formatTime: time => getDateFormat('time').format(new Date(`2000-01-01T${time}:00Z`)),
     formatInstant: (instant, timeZone, style) =>
       getDateFormat(style).format(moment.utc(instant).tz(timeZone).utc(true).toDate()),
     formatRelativeDate: (date, today) => formatDayOffset(t, countDaysBetween(today, date)),
     formatNumber,
     formatHours: (hours, maximumFractionDigits) =>
-      t('units.hours', { hours: formatNumber(hours, maximumFractionDigits) }),
-    formatDuration: totalMinutes => formatDuration(t, totalMinutes),
+      addHourUnit(formatNumber(hours, maximumFractionDigits)),
+    formatDuration: memoize(totalMinutes => formatDuration(t, totalMinutes)),
     formatList: items => formatList(t, items),
     formatServiceYear: startYear => `${startYear}–${String(startYear + 1).slice(2)}`,
     formatTimeZone: timeZone => timeZone.replace(/^.*\//, '').replaceAll('_', ' '),
@@ -157,8 +161,13 @@ export function getFormatters(): Formatters {
   return getLocaleFormatters(i18n.language);
 }
 
+function subscribeToLanguage(onChange: () => void): () => void {
+  i18n.on('languageChanged', onChange);
+  return () => i18n.off('languageChanged', onChange);
+}
+
 /** The current language's formatters. The component renders again when the language changes. */
 export function useFormatters(): Formatters {
-  useTranslation();
-  return getFormatters();
+  // `useTranslation` would also subscribe, but it copies the i18next instance on every mount.
+  return useSyncExternalStore(subscribeToLanguage, getFormatters);
 }

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +20,7 @@ const SECTION_ICONS = {
 // Five labels share the width, so they grow less than other text, as in the systems' own bars.
 const MAX_LABEL_SCALE = 1.2;
 
-export function BottomBar(): ReactElement {
+export const BottomBar = memo(function BottomBarContent(): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -63,7 +63,7 @@ export function BottomBar(): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(({ colors }) => ({
   bar: {

@@ -37,6 +37,7 @@ import type { RouteParams } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+const SCREEN_OPTIONS = { headerShown: false, freezeOnBlur: true } as const;
 const SECTION_OPTIONS = { animation: 'none', gestureEnabled: false } as const;
 
 function renderSectionLayout({ children }: { children: ReactNode }): ReactElement {
@@ -57,7 +58,7 @@ export function RootStack({ status }: { status: SessionStatus }): ReactElement {
   useEffect(hideUndoToast, [token]);
 
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
       {isSignedIn && (
         <Stack.Group screenOptions={SECTION_OPTIONS} screenLayout={renderSectionLayout}>
           <Stack.Screen name="Home" component={HomeScreen} />

@@ -19,11 +19,10 @@ export function isSectionName(routeName: string): routeName is SectionName {
  */
 export function showSection(name: SectionName): (state: NavigationState) => NavigationAction {
   return state => {
-    const routes = [...new Set(['Home', name])].map(routeName => ({
-      name: routeName,
-      // A route that keeps its key stays mounted.
-      key: state.routes.find(route => route.name === routeName)?.key,
-    }));
-    return CommonActions.reset({ index: routes.length - 1, routes });
+    const routes = [...new Set(['Home', name])].map(
+      // A screen whose route object is unchanged stays mounted and does not render again.
+      routeName => state.routes.find(route => route.name === routeName) ?? { name: routeName },
+    );
+    return CommonActions.reset({ ...state, index: routes.length - 1, routes });
   };
 }
