@@ -1,7 +1,5 @@
-import { once } from 'node:events';
+import { stopDevServer } from '../e2e/support/devServer';
 
-export default async function stopRealServer() {
-  if (globalThis.serverProcess.kill()) {
-    await once(globalThis.serverProcess, 'exit');
-  }
+export default function stopRealServer() {
+  return stopDevServer(globalThis.serverProcess);
 }
