@@ -7,6 +7,7 @@ import { MINUTES_PER_HOUR } from '../domain/duration';
 import { getCountedFigures } from '../domain/history';
 import type { MonthSummary } from '../domain/monthSummary';
 import { capitalize, useFormatters } from '../i18n/formatters';
+import { logEntryEndpoints } from '../state/logEntryEndpoints';
 import { getParticipationKey } from './getParticipationKey';
 
 export const MonthRow = memo(function MonthRowContent({
@@ -17,6 +18,7 @@ export const MonthRow = memo(function MonthRowContent({
   const { t } = useTranslation(['history', 'common']);
   const { formatHours, formatMonth } = useFormatters();
   const navigation = useNavigation();
+  const prefetchEntries = logEntryEndpoints.usePrefetch('listMonthEntries');
   const { month, countedMinutes } = summary;
   const { returnVisits, studies } = getCountedFigures(summary);
   const figures = [
@@ -31,6 +33,7 @@ export const MonthRow = memo(function MonthRowContent({
       title={capitalize(formatMonth(month))}
       subtitle={figures.filter(Boolean).join(' · ')}
       trailing={<ReportStateBadge summary={summary} />}
+      onPressIn={() => prefetchEntries(month)}
       onPress={() => navigation.navigate('MonthDetail', { month })}
     />
   );

@@ -33,6 +33,8 @@ export interface ListRowProps extends Pick<
   hasChevron?: boolean;
   isDisabled?: boolean;
   onPress?(): void;
+  /** Runs on touch, in time to prefetch what `onPress` opens. */
+  onPressIn?(): void;
 }
 
 export function ListRow({
@@ -48,6 +50,7 @@ export function ListRow({
   actionLabel,
   trailing,
   onPress,
+  onPressIn,
   hasChevron = Boolean(onPress) && !trailing && !actionLabel,
   isDisabled = false,
   ...accessibilityProps
@@ -111,6 +114,7 @@ export function ListRow({
       role="button"
       disabled={isDisabled}
       onPress={() => onPress()}
+      onPressIn={onPressIn}
       style={({ pressed }) => [
         styles.row,
         pressed && styles.pressed,

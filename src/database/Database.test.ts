@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { FakeDatabaseDriver } from '../../dev/fakes/FakeDatabaseDriver';
@@ -47,6 +48,23 @@ test('transactions of two Database objects on one connection do not interleave',
   ]);
 
   expect(await listContacts()).toHaveLength(1);
+});
+
+test('a read sees a write that was queued before it', async () => {
+  const [, contacts] = await Promise.all([database.runTransaction(saveContact), listContacts()]);
+
+  expect(contacts).toHaveLength(1);
+});
+
+test('a write waits for a slow read, although a later read has ended', async () => {
+  const slowRead = database.runQuery(async transaction => {
+    await sleep(20);
+    return selectRecords(transaction, 'contacts');
+  });
+
+  await Promise.all([listContacts(), database.runTransaction(saveContact)]);
+
+  expect(await slowRead).toEqual([]);
 });
 
 test("a failed statement's error holds no bound value", async () => {

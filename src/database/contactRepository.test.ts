@@ -4,6 +4,7 @@ import { listPhotos, PHOTO_BASE64, saveContactWithPhoto } from '../../test/photo
 import { startServer, type ServerOptions } from '../../test/startServer';
 import type { Contact } from '../domain/records';
 import { deleteContact, editContact, listContacts, listTopics } from './contactRepository';
+import { ROWS_PER_STATEMENT } from './recordRepository';
 import { listUnsyncedChanges } from './syncRepository';
 
 const contact = buildContact({ topics: ['Prayer'], nextVisitAt: '2026-04-10' });
@@ -68,6 +69,18 @@ describe('lists', () => {
     const contacts = await phone.database.runQuery(listContacts);
 
     expect(contacts.map(({ label }) => label)).toEqual(['Zoe', 'Ann']);
+  });
+
+  test('contacts that take several statements to read keep their order', async () => {
+    const labels = Array.from(
+      { length: ROWS_PER_STATEMENT + 1 },
+      (_, index) => `Flat ${100 + index}`,
+    );
+    const phone = await createPhone({ contacts: labels.map(label => buildContact({ label })) });
+
+    const contacts = await phone.database.runQuery(listContacts);
+
+    expect(contacts.map(({ label }) => label)).toEqual(labels);
   });
 
   test('topics are listed once, the most used first', async () => {
