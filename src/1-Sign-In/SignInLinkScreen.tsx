@@ -4,13 +4,18 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { StackScreen } from '../components/StackScreen';
+import type { FailureCode } from '../domain/errors';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
 import { useSignIn } from './useSignIn';
 
 // Repeating the request cannot change these answers.
-const PERMANENT_FAILURE_CODES = ['invalid_link', 'not_a_member', 'validation_failed'];
+const PERMANENT_FAILURE_CODES: FailureCode[] = [
+  'invalid_link',
+  'not_a_member',
+  'validation_failed',
+];
 
 /** Opened by `sheaf://sign-in`. It uses the token at once only on a phone that holds no data. */
 export function SignInLinkScreen({ navigation, route }: ScreenProps<'SignInLink'>): ReactElement {

@@ -1,10 +1,9 @@
 import { MINUTE_STEP } from './duration';
+import type { LogEntryErrorCode } from './errors';
 import { MAX_MINUTES_PER_DAY } from './limits';
 import type { LogEntry } from './records';
 
 export type LogEntryInput = Omit<LogEntry, 'updatedAt' | 'deleted'>;
-
-export type LogEntryErrorCode = 'entry_empty' | 'minutes_invalid' | 'daily_limit_exceeded';
 
 /** What one date holds, apart from the entry that is being edited. */
 export interface DayTotals {

@@ -1,5 +1,6 @@
 import { getCreditHours } from './credit';
 import { isPastDeadline } from './deadlines';
+import type { ReportErrorCode } from './errors';
 import type { MonthSummary } from './monthSummary';
 import type { Congregation, Report, ReportingRole } from './records';
 
@@ -18,9 +19,6 @@ export interface ReportSubmission {
   summary: MonthSummary;
   values: ReportValues;
 }
-
-export type ReportErrorCode =
-  'participation_required' | 'hours_required' | 'figures_without_participation';
 
 export function getReportPrefill(summary: MonthSummary): ReportValues {
   const { entryCount, visitCount, prefilledHours, reportingRole } = summary;

@@ -1,13 +1,12 @@
 import type { Failure } from '../domain/errors';
-import type errorMessages from './locales/en/errors.json';
 import { i18n } from '.';
 
 /** Translates a `Failure`, an `AppError` or any other caught value. */
 export function getErrorMessage(failure: unknown): string {
-  const { code, retryAfterSeconds }: Partial<Failure> = failure ?? {};
+  const { code = 'unknown', retryAfterSeconds }: Partial<Failure> = failure ?? {};
   if (retryAfterSeconds) {
     return i18n.t('errors:rateLimitedFor', { count: Math.ceil(retryAfterSeconds / 60) });
   }
   // A newer server can answer with a code that this release has no text for.
-  return i18n.t([`errors:${code as keyof typeof errorMessages}`, 'errors:unknown']);
+  return i18n.t([`errors:${code}`, 'errors:unknown']);
 }

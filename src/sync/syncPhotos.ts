@@ -7,14 +7,19 @@ import {
   savePhoto,
   setPhotoSyncState,
 } from '../database/photoRepository';
-import { AppError } from '../domain/errors';
+import { AppError, type FailureCode } from '../domain/errors';
 import type { SyncContext } from './SyncContext';
 import { assertContentRefusal } from './pushOutcomes';
 
 const TRANSFER_TIMEOUT_MS = 60_000;
 
 // `contact_not_found` means that another phone dropped the photo after this cycle's pull.
-const TEMPORARY_FAILURE_CODES = ['timeout', 'no_connection', 'server_error', 'contact_not_found'];
+const TEMPORARY_FAILURE_CODES: FailureCode[] = [
+  'timeout',
+  'no_connection',
+  'server_error',
+  'contact_not_found',
+];
 
 /** A temporary failure rejects only after the other photos were tried, to schedule a retry. */
 export async function syncPhotos(

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { ReportErrorCode } from '../../domain/errors';
 import { MAX_HOURS_PER_MONTH } from '../../domain/limits';
 import type { ReportingRole } from '../../domain/records';
-import { validateReport, type ReportErrorCode, type ReportValues } from '../../domain/reports';
+import { validateReport, type ReportValues } from '../../domain/reports';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { ListGroup } from '../ListGroup';
 import { ChoiceField } from './ChoiceField';
