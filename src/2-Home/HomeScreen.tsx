@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { AssistantMonthRow } from '../components/AssistantMonthRow';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
 import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { IconButton } from '../components/IconButton';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
 import { getMonthOfDate } from '../domain/calendar';
 import { getHomeReportMonth, summarizeMonth, type SummaryInput } from '../domain/monthSummary';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useProfile, useToday } from '../state/hooks';
@@ -66,9 +65,7 @@ function HomeContent(): ReactElement | null {
   const isFirstSyncPending = useIsFirstSyncPending();
   const logAction = useLogAction();
   if (error) {
-    return (
-      <ErrorState icon="alert-circle-outline" message={getErrorMessage(error)} onRetry={refetch} />
-    );
+    return <LocalErrorState failure={error} onRetry={refetch} />;
   }
   if (isFirstSyncPending) {
     return <FirstSyncProgress fallbackAction={logAction} />;

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
+import { FailureNotice } from '../components/FailureNotice';
 import { ListGroup } from '../components/ListGroup';
-import { Notice } from '../components/Notice';
 import { FormSheet } from '../components/form/FormSheet';
 import { StepperField } from '../components/form/StepperField';
 import { showSuccessToast } from '../components/toast';
@@ -13,7 +13,6 @@ import { MAX_HOURS_PER_MONTH } from '../domain/limits';
 import type { MonthSummary } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useUpdateMonthSettingsMutation } from '../state/monthEndpoints';
 import { SPACING } from '../theme';
 
@@ -53,7 +52,7 @@ export function PriorHoursSheet({ months, onClose }: PriorHoursSheetProps): Reac
       onClose={onClose}
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button label={t('common:actions.save')} onPress={handleSubmit(saveHours)} />
         </>
       }

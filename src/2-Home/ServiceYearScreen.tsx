@@ -4,8 +4,8 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Banner } from '../components/Banner';
 import { Card } from '../components/Card';
-import { ErrorState } from '../components/ErrorState';
 import { ListGroup } from '../components/ListGroup';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { Notice } from '../components/Notice';
 import { PeriodSwitcher } from '../components/PeriodSwitcher';
 import { ScreenScroll } from '../components/ScreenScroll';
@@ -16,7 +16,6 @@ import { CREDIT_CAP_HOURS, getCreditHours } from '../domain/credit';
 import { getHistoryRange, type SummaryInput } from '../domain/monthSummary';
 import { getServiceYear, summarizeServiceYear } from '../domain/serviceYear';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSummaryInput } from '../state/monthSummaryHooks';
 import { HoursFigure } from './HoursFigure';
 import { PriorHoursSheet } from './PriorHoursSheet';
@@ -30,11 +29,7 @@ export function ServiceYearScreen(): ReactElement {
     <StackScreen title={t('year.title')}>
       <ScreenScroll>
         {error ? (
-          <ErrorState
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
+          <LocalErrorState failure={error} onRetry={refetch} />
         ) : (
           input && <ServiceYearContent input={input} />
         )}

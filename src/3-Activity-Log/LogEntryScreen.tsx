@@ -2,9 +2,8 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
 import { FormScreen } from '../components/FormScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { LocalErrorState } from '../components/LocalErrorState';
 import type { ScreenProps } from '../navigation/routes';
 import { useFindLogEntryQuery } from '../state/logEntryEndpoints';
 import { useSummaryInput } from '../state/monthSummaryHooks';
@@ -35,13 +34,7 @@ export function LogEntryScreen({ route }: ScreenProps<'LogEntry'>): ReactElement
   const failedQuery = [inputQuery, entryQuery].find(query => query.error);
   return (
     <FormScreen title={entryId ? t('editTitle') : t('common:titles.logActivity')}>
-      {failedQuery && (
-        <ErrorState
-          icon="alert-circle-outline"
-          message={getErrorMessage(failedQuery.error)}
-          onRetry={failedQuery.refetch}
-        />
-      )}
+      {failedQuery && <LocalErrorState failure={failedQuery.error} onRetry={failedQuery.refetch} />}
       {entryQuery.data === null && (
         <EmptyState
           icon="time-outline"

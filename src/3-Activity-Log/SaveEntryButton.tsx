@@ -3,10 +3,9 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
+import { FailureNotice } from '../components/FailureNotice';
 import { showSuccessToast } from '../components/toast';
 import type { LogEntryInput } from '../domain/logEntries';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSaveLogEntryMutation } from '../state/logEntryEndpoints';
 import { useSaveTimerEntryMutation } from '../state/timerEndpoints';
 import type { LogEntryValues } from './logEntryValues';
@@ -42,7 +41,7 @@ export function SaveEntryButton({
 
   return (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <FailureNotice failure={error} />
       <Button
         label={t('common:actions.save')}
         isDisabled={isDisabled || isSuccess}

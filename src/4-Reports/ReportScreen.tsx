@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../components/ErrorState';
 import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { FormScreen } from '../components/FormScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { LocalErrorState } from '../components/LocalErrorState';
 import type { ScreenProps } from '../navigation/routes';
 import { useMonthSummary } from '../state/monthSummaryHooks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
@@ -28,13 +27,7 @@ export function ReportScreen({ route }: ScreenProps<'Report'>): ReactElement {
   if (!summary) {
     return (
       <FormScreen title={t('titles.monthlyReport')}>
-        {error ? (
-          <ErrorState
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
-        ) : null}
+        {error ? <LocalErrorState failure={error} onRetry={refetch} /> : null}
       </FormScreen>
     );
   }

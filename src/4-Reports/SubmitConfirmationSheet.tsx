@@ -6,7 +6,6 @@ import { ReportFigureList } from '../components/ReportFigureList';
 import { showSuccessToast } from '../components/toast';
 import { getReportFigures, type ReportSubmission } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSubmitReportMutation } from '../state/reportEndpoints';
 
 interface SubmitConfirmationSheetProps {
@@ -47,7 +46,7 @@ export function SubmitConfirmationSheet({
       confirmLabel={t('confirmation.confirm')}
       cancelLabel={t('confirmation.cancel')}
       isBusy={isLoading}
-      errorMessage={error && getErrorMessage(error)}
+      failure={error}
       onConfirm={confirmSubmission}
       onCancel={onClose}
     >

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ErrorState } from '../components/ErrorState';
 import { FirstSyncProgress } from '../components/FirstSyncProgress';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useSummaryInput } from '../state/monthSummaryHooks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { MonthList } from './MonthList';
@@ -24,11 +23,7 @@ function HistoryContent(): ReactElement | null {
   if (error) {
     return (
       <ScreenScroll>
-        <ErrorState
-          icon="alert-circle-outline"
-          message={getErrorMessage(error)}
-          onRetry={refetch}
-        />
+        <LocalErrorState failure={error} onRetry={refetch} />
       </ScreenScroll>
     );
   }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { ErrorState } from '../components/ErrorState';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { StackScreen } from '../components/StackScreen';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useListMonthEntriesQuery } from '../state/logEntryEndpoints';
 import { useMonthSummary } from '../state/monthSummaryHooks';
@@ -25,11 +24,7 @@ export function MonthDetailScreen({ route }: ScreenProps<'MonthDetail'>): ReactE
     <StackScreen title={capitalize(formatMonth(month, 'monthYear'))}>
       {error ? (
         <ScreenScroll>
-          <ErrorState
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            onRetry={refetchQueries}
-          />
+          <LocalErrorState failure={error} onRetry={refetchQueries} />
         </ScreenScroll>
       ) : (
         summary && entries && <MonthDetail summary={summary} entries={entries} />

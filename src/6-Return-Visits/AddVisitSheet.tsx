@@ -3,13 +3,12 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
+import { FailureNotice } from '../components/FailureNotice';
 import { FieldFrame } from '../components/form/FieldFrame';
 import { FormSheet } from '../components/form/FormSheet';
 import { showSuccessToast } from '../components/toast';
 import { getRemainingNextVisit, type VisitFields } from '../domain/contacts';
 import type { CalendarDate } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useToday } from '../state/hooks';
 import { useAddVisitMutation } from '../state/visitEndpoints';
 import { NextVisitChips } from './NextVisitChips';
@@ -53,7 +52,7 @@ export function AddVisitSheet({
       onClose={onClose}
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button label={t('visit.save')} onPress={form.handleSubmit(saveVisit)} />
         </>
       }

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { StackScreen } from '../components/StackScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 
 interface ContactFallbackScreenProps {
   isDeleted: boolean;
@@ -24,13 +23,7 @@ export function ContactFallbackScreen({
   return (
     <StackScreen>
       <ScreenScroll>
-        {Boolean(error) && (
-          <ErrorState
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            onRetry={onRetry}
-          />
-        )}
+        {Boolean(error) && <LocalErrorState failure={error} onRetry={onRetry} />}
         {isDeleted && !error && (
           <EmptyState
             icon="person-remove-outline"

@@ -7,8 +7,8 @@ import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ChoiceChips } from '../components/ChoiceChips';
 import { Divider } from '../components/Divider';
+import { FailureNotice } from '../components/FailureNotice';
 import { FormScreen } from '../components/FormScreen';
-import { Notice } from '../components/Notice';
 import { FieldFrame } from '../components/form/FieldFrame';
 import { TextField } from '../components/form/TextField';
 import { useDiscardGuard } from '../components/form/useDiscardGuard';
@@ -16,7 +16,6 @@ import { showSuccessToast } from '../components/toast';
 import { BLANK_CONTACT_FIELDS, CONTACT_STATUSES, INACTIVE_STATUSES } from '../domain/contacts';
 import { MAX_ADDRESS_LENGTH, MAX_LABEL_LENGTH } from '../domain/limits';
 import type { Contact, ContactStatus } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useCreateContactMutation, useEditContactMutation } from '../state/contactEndpoints';
 import { NextVisitChips } from './NextVisitChips';
 import { PhotoField } from './PhotoField';
@@ -64,7 +63,7 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
       title={contact ? t('form.editTitle') : t('form.newTitle')}
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button label={t('common:actions.save')} onPress={form.handleSubmit(submitForm)} />
         </>
       }

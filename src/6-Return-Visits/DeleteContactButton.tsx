@@ -6,7 +6,6 @@ import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
 import { showSuccessToast } from '../components/toast';
 import type { Contact } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useDeleteContactMutation } from '../state/contactEndpoints';
 
 interface DeleteContactButtonProps {
@@ -57,7 +56,7 @@ export function DeleteContactButton({
         }
         cancelLabel={t('deletion.cancel')}
         confirmLabel={t('deletion.confirm')}
-        errorMessage={error && getErrorMessage(error)}
+        failure={error}
         onConfirm={confirmDeletion}
         onCancel={closeSheet}
       >

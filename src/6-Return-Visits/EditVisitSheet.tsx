@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
-import { Notice } from '../components/Notice';
+import { FailureNotice } from '../components/FailureNotice';
 import { FormSheet } from '../components/form/FormSheet';
 import { showFailureToast, showSuccessToast, showUndoToast } from '../components/toast';
 import type { VisitFields } from '../domain/contacts';
 import type { Visit } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import {
   useDeleteVisitMutation,
   useEditVisitMutation,
@@ -57,7 +56,7 @@ export function EditVisitSheet({ visit, onClose }: EditVisitSheetProps): ReactEl
       onClose={onClose}
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button label={t('visit.save')} onPress={form.handleSubmit(saveVisit)} />
         </>
       }

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../components/EmptyState';
-import { ErrorState } from '../components/ErrorState';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useListContactsQuery } from '../state/contactEndpoints';
 import { useAppSelector } from '../state/hooks';
@@ -25,11 +24,7 @@ export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>):
     if (error) {
       return (
         <ScreenScroll>
-          <ErrorState
-            icon="alert-circle-outline"
-            message={getErrorMessage(error)}
-            onRetry={refetch}
-          />
+          <LocalErrorState failure={error} onRetry={refetch} />
         </ScreenScroll>
       );
     }

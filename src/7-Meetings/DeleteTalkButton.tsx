@@ -5,7 +5,6 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { IconButton } from '../components/IconButton';
 import { showSuccessToast } from '../components/toast';
 import type { Talk } from '../domain/records';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useDeleteTalkMutation } from '../state/talkEndpoints';
 
 interface DeleteTalkButtonProps {
@@ -49,7 +48,7 @@ export function DeleteTalkButton({ talk, onDeleted }: DeleteTalkButtonProps): Re
         message={t('delete.message', { title: talk.title })}
         cancelLabel={t('delete.cancel')}
         confirmLabel={t('delete.confirm')}
-        errorMessage={error && getErrorMessage(error)}
+        failure={error}
         onConfirm={confirmDeletion}
         onCancel={() => setIsConfirming(false)}
       />

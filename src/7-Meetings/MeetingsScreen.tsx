@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../components/AddButton';
-import { ErrorState } from '../components/ErrorState';
+import { LocalErrorState } from '../components/LocalErrorState';
 import { Notice } from '../components/Notice';
 import { SectionScreen } from '../components/SectionScreen';
 import { SectionedList } from '../components/SectionedList';
@@ -9,7 +9,6 @@ import { SegmentedControl } from '../components/SegmentedControl';
 import type { Stored, Talk } from '../domain/records';
 import { getStartOfDay, haveSameOffset, type TalkPeriod } from '../domain/talks';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector, useNow, useProfile } from '../state/hooks';
 import { useListTalksQuery } from '../state/talkEndpoints';
@@ -87,11 +86,7 @@ export function MeetingsScreen({ navigation }: ScreenProps<'Meetings'>): ReactEl
         }
         empty={
           error ? (
-            <ErrorState
-              icon="alert-circle-outline"
-              message={getErrorMessage(error)}
-              onRetry={refetch}
-            />
+            <LocalErrorState failure={error} onRetry={refetch} />
           ) : (
             talks && (
               <MeetingsEmptyState period={period} onAdd={isSecretary ? addTalk : undefined} />

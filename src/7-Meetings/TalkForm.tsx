@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
+import { FailureNotice } from '../components/FailureNotice';
 import { FormScreen } from '../components/FormScreen';
-import { Notice } from '../components/Notice';
 import { DateField } from '../components/form/DateField';
 import { TextField } from '../components/form/TextField';
 import { TimeField } from '../components/form/TimeField';
@@ -14,7 +14,6 @@ import { addDays } from '../domain/calendar';
 import { MAX_DATE, MAX_LABEL_LENGTH, MIN_DATE } from '../domain/limits';
 import { isSkippedTime } from '../domain/talks';
 import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useNow, useProfile } from '../state/hooks';
 import { useSaveTalkMutation, type TalkFormData } from '../state/talkEndpoints';
 import { DeleteTalkButton } from './DeleteTalkButton';
@@ -64,7 +63,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
       actions={!isNew && data.talk && <DeleteTalkButton talk={data.talk} onDeleted={closeForm} />}
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button label={t('form.save')} onPress={handleSubmit(submitTalk)} />
         </>
       }

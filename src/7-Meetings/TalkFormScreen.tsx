@@ -1,8 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { ErrorState } from '../components/ErrorState';
 import { FormScreen } from '../components/FormScreen';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { LocalErrorState } from '../components/LocalErrorState';
 import type { ScreenProps } from '../navigation/routes';
 import { useGetTalkFormDataQuery } from '../state/talkEndpoints';
 import { TalkForm } from './TalkForm';
@@ -14,15 +13,5 @@ export function TalkFormScreen({ route }: ScreenProps<'TalkForm'>): ReactElement
   if (data) {
     return <TalkForm talkId={talkId} isNew={!route.params?.talkId} data={data} />;
   }
-  return (
-    <FormScreen>
-      {error && (
-        <ErrorState
-          icon="alert-circle-outline"
-          message={getErrorMessage(error)}
-          onRetry={refetch}
-        />
-      )}
-    </FormScreen>
-  );
+  return <FormScreen>{error && <LocalErrorState failure={error} onRetry={refetch} />}</FormScreen>;
 }

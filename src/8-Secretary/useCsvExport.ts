@@ -1,5 +1,4 @@
-import { showErrorToast } from '../components/toast';
-import { getErrorMessage } from '../i18n/getErrorMessage';
+import { showFailureToast } from '../components/toast';
 import { useServices } from '../platform/ServicesContext';
 import { useDownloadCsvMutation, type CsvRequest } from '../state/adminReportEndpoints';
 
@@ -32,7 +31,7 @@ export function useCsvExport(): CsvExport {
       });
       return true;
     } catch (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
       return false;
     }
   }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { showSuccessToast } from '../components/toast';
 import { useAsyncTask } from '../components/useAsyncTask';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { requestDeletion } from '../state/accountThunks';
 import { useAppDispatch } from '../state/hooks';
 
@@ -27,7 +26,7 @@ export function DeletionSheet({ onClose }: { onClose(): void }): ReactElement {
       cancelLabel={t('deletion.cancel')}
       confirmLabel={t('deletion.confirm')}
       isBusy={isRunning}
-      errorMessage={failure ? getErrorMessage(failure) : undefined}
+      failure={failure}
       onConfirm={() => runTask(deleteData)}
       onCancel={onClose}
     />

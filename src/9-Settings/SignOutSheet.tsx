@@ -4,7 +4,6 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { showFailureToast } from '../components/toast';
 import { isUnsent } from '../domain/syncedRecords';
 import { describeUnsentRecords } from '../i18n/describeUnsentRecords';
-import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { signOut } from '../state/sessionThunks';
 import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
@@ -35,7 +34,7 @@ export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
       }
       cancelLabel={t('signOut.cancel')}
       confirmLabel={t('signOut.confirm')}
-      errorMessage={error && getErrorMessage(error)}
+      failure={error}
       onConfirm={() => dispatch(signOut()).catch(showFailureToast)}
       onCancel={onClose}
     />

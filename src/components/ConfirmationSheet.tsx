@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from './AppText';
 import { BottomSheet, type BottomSheetProps } from './BottomSheet';
 import { Button } from './Button';
+import { FailureNotice } from './FailureNotice';
 import type { IconName } from './Icon';
-import { Notice } from './Notice';
 
 export interface ConfirmationSheetProps {
   isVisible: boolean;
@@ -18,7 +18,7 @@ export interface ConfirmationSheetProps {
   isDestructive?: boolean;
   isBusy?: boolean;
   /** Why the last attempt failed. */
-  errorMessage?: string;
+  failure?: unknown;
   onConfirm(): unknown;
   onCancel(): void;
   children?: ReactNode;
@@ -38,7 +38,7 @@ export function useConfirmationSheet({
   cancelLabel,
   isDestructive = false,
   isBusy = false,
-  errorMessage,
+  failure,
   onConfirm,
   onCancel,
   children,
@@ -78,7 +78,7 @@ export function useConfirmationSheet({
       <>
         {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
         {children}
-        {errorMessage ? <Notice tone="danger" message={errorMessage} /> : null}
+        <FailureNotice failure={failure} />
       </>
     ),
   };

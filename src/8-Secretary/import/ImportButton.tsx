@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/schemas';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Notice } from '../../components/Notice';
+import { FailureNotice } from '../../components/FailureNotice';
 import { showSuccessToast } from '../../components/toast';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { FileContent } from '../../platform/services';
 import { useImportMembersMutation } from '../../state/memberImportEndpoints';
 
@@ -33,7 +32,7 @@ export function ImportButton({ file, newRows }: ImportButtonProps): ReactElement
 
   return (
     <>
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      <FailureNotice failure={error} />
       {invitationCount > 0 && (
         <AppText variant="secondary" color="textMuted" isCentered>
           {t('import.invitations', { count: invitationCount })}

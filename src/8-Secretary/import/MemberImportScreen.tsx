@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FailureNotice } from '../../components/FailureNotice';
 import { Notice } from '../../components/Notice';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { StackScreen } from '../../components/StackScreen';
 import { showErrorToast } from '../../components/toast';
 import { MAX_REQUEST_BYTES } from '../../domain/limits';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useServices } from '../../platform/ServicesContext';
 import { usePreviewMemberImportMutation } from '../../state/memberImportEndpoints';
 import { ImportButton } from './ImportButton';
@@ -40,7 +40,7 @@ export function MemberImportScreen(): ReactElement {
         footer={<Button label={t('import.choose')} isBusy={isLoading} onPress={chooseFile} />}
       >
         <ScreenScroll>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <EmptyState
             icon="people-outline"
             title={t('import.introTitle')}

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
-import { showErrorToast, showSuccessToast } from '../../components/toast';
+import { showFailureToast, showSuccessToast } from '../../components/toast';
 import type { AdminMember } from '../../domain/records';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useResendInvitationMutation, useUpdateMemberMutation } from '../../state/memberEndpoints';
 import { isAwaitingSignIn } from './memberFilters';
 import { showInvitationResult } from './showInvitationResult';
@@ -17,7 +16,7 @@ export function AccessBanner({ member }: { member: AdminMember }): ReactElement 
   async function restoreMember(): Promise<void> {
     const { error } = await updateMember({ id: member.id, active: true });
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     } else {
       showSuccessToast(t('removal.restored', { name: member.displayName }));
     }
@@ -28,7 +27,7 @@ export function AccessBanner({ member }: { member: AdminMember }): ReactElement 
     if (data) {
       showInvitationResult(data);
     } else {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     }
   }
 

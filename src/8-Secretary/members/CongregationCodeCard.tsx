@@ -4,8 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { showErrorToast } from '../../components/toast';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showFailureToast } from '../../components/toast';
 import { useServices } from '../../platform/ServicesContext';
 import { useProfile } from '../../state/hooks';
 
@@ -17,7 +16,7 @@ export function CongregationCodeCard(): ReactElement {
   function shareCode(): Promise<void> {
     return shareSheet
       .shareText(t('congregation.shareText', { name, code }))
-      .catch(error => showErrorToast(getErrorMessage(error)));
+      .catch(showFailureToast);
   }
 
   return (

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { ListGroup } from '../../components/ListGroup';
-import { Notice } from '../../components/Notice';
 import { StepperField } from '../../components/form/StepperField';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
@@ -14,7 +14,6 @@ import { getChangedFields } from '../../domain/edits';
 import { MAX_DEADLINE_DAY, MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { Congregation } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNow, useProfile } from '../../state/hooks';
 import { useUpdateCongregationMutation } from '../../state/memberEndpoints';
@@ -58,7 +57,7 @@ export function CongregationSettingsScreen({
       backButton="back"
       footer={
         <>
-          {saveError && <Notice tone="danger" message={getErrorMessage(saveError)} />}
+          <FailureNotice failure={saveError} />
           <Button
             label={t('common:actions.save')}
             isBusy={formState.isSubmitting}

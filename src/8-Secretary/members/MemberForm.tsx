@@ -4,8 +4,8 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { FormScreen } from '../../components/FormScreen';
-import { Notice } from '../../components/Notice';
 import { FieldFrame } from '../../components/form/FieldFrame';
 import { MonthField } from '../../components/form/MonthField';
 import { TextField } from '../../components/form/TextField';
@@ -16,7 +16,6 @@ import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '../../domain/credentials';
 import { getCongregationDate, getNextDueMonth } from '../../domain/deadlines';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { AdminMember } from '../../domain/records';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useNow, useProfile } from '../../state/hooks';
 import { useCreateMemberMutation, useUpdateMemberMutation } from '../../state/memberEndpoints';
 import { GroupField } from './GroupField';
@@ -78,7 +77,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
       title={member ? t('edit') : t('add')}
       footer={
         <>
-          {saveError && <Notice tone="danger" message={getErrorMessage(saveError)} />}
+          <FailureNotice failure={saveError} />
           <Button
             label={member ? t('common:actions.save') : createLabel}
             isBusy={formState.isSubmitting}

@@ -6,7 +6,6 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { showSuccessToast } from '../../components/toast';
 import type { AdminMember } from '../../domain/records';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import {
   useRemoveMemberMutation,
   useRequestMemberDeletionMutation,
@@ -79,7 +78,7 @@ export function RemovalActions({ member, isSelf }: RemovalActionsProps): ReactEl
         confirmLabel={t('removal.confirm')}
         cancelLabel={t('removal.cancel')}
         isBusy={removal.isLoading}
-        errorMessage={removal.error && getErrorMessage(removal.error)}
+        failure={removal.error}
         onConfirm={confirmRemoval}
         onCancel={closeSheet}
       />
@@ -92,7 +91,7 @@ export function RemovalActions({ member, isSelf }: RemovalActionsProps): ReactEl
         confirmLabel={t('deletion.confirm')}
         cancelLabel={t('deletion.cancel')}
         isBusy={deletion.isLoading}
-        errorMessage={deletion.error && getErrorMessage(deletion.error)}
+        failure={deletion.error}
         onConfirm={confirmDeletion}
         onCancel={closeSheet}
       />

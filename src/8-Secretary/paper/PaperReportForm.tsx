@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../api/schemas';
 import { Button } from '../../components/Button';
+import { FailureNotice } from '../../components/FailureNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { PersonHeading } from '../../components/PersonHeading';
@@ -16,7 +17,6 @@ import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { CalendarDate, Month } from '../../domain/records';
 import { getReportFigures, type ReportValues } from '../../domain/reports';
 import { capitalize, useFormatters } from '../../i18n/formatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { RouteParams } from '../../navigation/routes';
 import { useEnterReportMutation } from '../../state/adminReportEndpoints';
 import { useCongregationDate, useProfile } from '../../state/hooks';
@@ -104,7 +104,7 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
       }
       footer={
         <>
-          {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+          <FailureNotice failure={error} />
           <Button
             label={remainingCount > 0 ? t('paper.saveAndNext') : t('paper.save')}
             isBusy={isLoading}

@@ -4,7 +4,6 @@ import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { showSuccessToast } from '../../components/toast';
 import type { Month } from '../../domain/records';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useWithdrawReportMutation } from '../../state/adminReportEndpoints';
 
 interface WithdrawReportButtonProps {
@@ -55,7 +54,7 @@ export function WithdrawReportButton({
         confirmLabel={t('paper.withdraw.confirm')}
         cancelLabel={t('paper.withdraw.cancel')}
         isBusy={isLoading}
-        errorMessage={error && getErrorMessage(error)}
+        failure={error}
         onConfirm={confirmWithdrawal}
         onCancel={closeSheet}
       />

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/schemas';
 import type { Action } from '../../components/Button';
-import { showErrorToast } from '../../components/toast';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { showFailureToast } from '../../components/toast';
 import { useRemindMembersMutation, type ReportFilter } from '../../state/adminReportEndpoints';
 import { ReminderSheet } from './ReminderSheet';
 
@@ -24,7 +23,7 @@ export function useRemindAction(
   async function sendReminders(): Promise<void> {
     const { error } = await remindMembers(filter);
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     }
   }
 

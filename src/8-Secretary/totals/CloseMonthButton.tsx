@@ -4,9 +4,8 @@ import type { Schemas } from '../../api/schemas';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { Notice } from '../../components/Notice';
-import { showErrorToast, showSuccessToast } from '../../components/toast';
+import { showFailureToast, showSuccessToast } from '../../components/toast';
 import { useFormatters } from '../../i18n/formatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useCloseMonthMutation } from '../../state/adminReportEndpoints';
 
 export function CloseMonthButton({
@@ -25,7 +24,7 @@ export function CloseMonthButton({
     const { error } = await closeMonth({ month, expectedTotals });
     setExpectedTotals(null);
     if (error) {
-      showErrorToast(getErrorMessage(error));
+      showFailureToast(error);
     } else {
       showSuccessToast(t('totals.close.done'));
     }

@@ -5,7 +5,6 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { showSuccessToast } from '../../components/toast';
 import type { Month } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { useReopenMonthMutation } from '../../state/adminReportEndpoints';
 
 export function ReopenMonthButton({ month }: { month: Month }): ReactElement {
@@ -44,7 +43,7 @@ export function ReopenMonthButton({ month }: { month: Month }): ReactElement {
         confirmLabel={t('totals.reopen.confirm')}
         cancelLabel={t('totals.reopen.cancel')}
         isBusy={isLoading}
-        errorMessage={error && getErrorMessage(error)}
+        failure={error}
         onConfirm={confirmReopening}
         onCancel={closeSheet}
       />

@@ -9,9 +9,8 @@ import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { StackScreen } from '../../components/StackScreen';
-import { showErrorToast } from '../../components/toast';
+import { showFailureToast } from '../../components/toast';
 import { capitalize, useFormatters } from '../../i18n/formatters';
-import { getErrorMessage } from '../../i18n/getErrorMessage';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesContext';
 import { useGetAdminReportsQuery } from '../../state/adminReportEndpoints';
@@ -38,7 +37,7 @@ export function TotalsScreen({ route: { params: filter } }: ScreenProps<'Totals'
   const { month, groupName } = filter;
 
   function shareText(text: string): void {
-    shareSheet.shareText(text).catch(error => showErrorToast(getErrorMessage(error)));
+    shareSheet.shareText(text).catch(showFailureToast);
   }
 
   return (
