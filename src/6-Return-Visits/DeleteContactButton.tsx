@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { IconButton } from '../components/IconButton';
 import { Notice } from '../components/Notice';
 import { showSuccessToast } from '../components/toast';
+import { useConfirmedMutation } from '../components/useConfirmedMutation';
 import type { Contact } from '../domain/records';
 import { useDeleteContactMutation } from '../state/contactEndpoints';
 
@@ -19,22 +20,14 @@ export function DeleteContactButton({
 }: DeleteContactButtonProps): ReactElement {
   const { t } = useTranslation(['visits', 'common']);
   const navigation = useNavigation();
-  const [deleteContact, { error, reset }] = useDeleteContactMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    reset();
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const result = await deleteContact(contact.id);
-    if (!result.error) {
-      closeSheet();
+  const [deleteContact] = useDeleteContactMutation();
+  const { openSheet, sheetProps } = useConfirmedMutation(
+    () => deleteContact(contact.id),
+    () => {
       navigation.goBack();
       showSuccessToast(t('deletion.done'));
-    }
-  }
+    },
+  );
 
   return (
     <>
@@ -42,10 +35,10 @@ export function DeleteContactButton({
         icon="trash-outline"
         color="textMuted"
         label={t('common:actions.delete')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmationSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         icon="trash-outline"
         title={t('deletion.title', { name: contact.label })}
@@ -56,9 +49,6 @@ export function DeleteContactButton({
         }
         cancelLabel={t('deletion.cancel')}
         confirmLabel={t('deletion.confirm')}
-        failure={error}
-        onConfirm={confirmDeletion}
-        onCancel={closeSheet}
       >
         {contact.status === 'study' && visitCount > 0 && (
           <Notice tone="warning" message={t('deletion.studyWarning')} />

@@ -1,9 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { IconButton } from '../components/IconButton';
 import { showSuccessToast } from '../components/toast';
+import { useConfirmedMutation } from '../components/useConfirmedMutation';
 import type { Talk } from '../domain/records';
 import { useDeleteTalkMutation } from '../state/talkEndpoints';
 
@@ -14,22 +14,14 @@ interface DeleteTalkButtonProps {
 
 export function DeleteTalkButton({ talk, onDeleted }: DeleteTalkButtonProps): ReactElement {
   const { t } = useTranslation('meetings');
-  const [isConfirming, setIsConfirming] = useState(false);
-  const [deleteTalk, { error }] = useDeleteTalkMutation();
-
-  function requestConfirmation(): void {
-    Keyboard.dismiss();
-    setIsConfirming(true);
-  }
-
-  async function confirmDeletion(): Promise<void> {
-    const result = await deleteTalk(talk.id);
-    if (!result.error) {
-      setIsConfirming(false);
+  const [deleteTalk] = useDeleteTalkMutation();
+  const { openSheet, sheetProps } = useConfirmedMutation(
+    () => deleteTalk(talk.id),
+    () => {
       showSuccessToast(t('delete.done'));
       onDeleted();
-    }
-  }
+    },
+  );
 
   return (
     <>
@@ -38,19 +30,16 @@ export function DeleteTalkButton({ talk, onDeleted }: DeleteTalkButtonProps): Re
         color="textMuted"
         label={t('delete.action')}
         isDisabled={talk.deleted}
-        onPress={requestConfirmation}
+        onPress={openSheet}
       />
       <ConfirmationSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         icon="trash-outline"
         title={t('delete.title')}
         message={t('delete.message', { title: talk.title })}
         cancelLabel={t('delete.cancel')}
         confirmLabel={t('delete.confirm')}
-        failure={error}
-        onConfirm={confirmDeletion}
-        onCancel={() => setIsConfirming(false)}
       />
     </>
   );

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { showSuccessToast } from '../../components/toast';
+import { useConfirmedMutation } from '../../components/useConfirmedMutation';
 import type { Month } from '../../domain/records';
 import { useWithdrawReportMutation } from '../../state/adminReportEndpoints';
 
@@ -18,23 +19,15 @@ export function WithdrawReportButton({
   onWithdrawn,
 }: WithdrawReportButtonProps): ReactElement {
   const { t } = useTranslation('secretary');
-  const [withdrawReport, { isLoading, error, reset }] = useWithdrawReportMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [withdrawReport] = useWithdrawReportMutation();
   const name = member.displayName;
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    reset();
-  }
-
-  async function confirmWithdrawal(): Promise<void> {
-    const result = await withdrawReport({ memberId: member.id, month });
-    if (!result.error) {
-      closeSheet();
+  const { openSheet, sheetProps } = useConfirmedMutation(
+    () => withdrawReport({ memberId: member.id, month }),
+    () => {
       showSuccessToast(t('paper.withdraw.done', { name }));
       onWithdrawn();
-    }
-  }
+    },
+  );
 
   return (
     <>
@@ -43,20 +36,16 @@ export function WithdrawReportButton({
         color="danger"
         icon="trash-outline"
         label={t('paper.withdraw.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmationSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         icon="trash-outline"
         title={t('paper.withdraw.title')}
         message={t('paper.withdraw.message', { name })}
         confirmLabel={t('paper.withdraw.confirm')}
         cancelLabel={t('paper.withdraw.cancel')}
-        isBusy={isLoading}
-        failure={error}
-        onConfirm={confirmWithdrawal}
-        onCancel={closeSheet}
       />
     </>
   );

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { showSuccessToast } from '../../components/toast';
+import { useConfirmedMutation } from '../../components/useConfirmedMutation';
 import type { Month } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
 import { useReopenMonthMutation } from '../../state/adminReportEndpoints';
@@ -10,21 +11,11 @@ import { useReopenMonthMutation } from '../../state/adminReportEndpoints';
 export function ReopenMonthButton({ month }: { month: Month }): ReactElement {
   const { t } = useTranslation('secretary');
   const { formatMonth } = useFormatters();
-  const [reopenMonth, { isLoading, error, reset }] = useReopenMonthMutation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeSheet(): void {
-    setIsConfirming(false);
-    reset();
-  }
-
-  async function confirmReopening(): Promise<void> {
-    const result = await reopenMonth(month);
-    if (!result.error) {
-      closeSheet();
-      showSuccessToast(t('totals.reopen.done'));
-    }
-  }
+  const [reopenMonth] = useReopenMonthMutation();
+  const { openSheet, sheetProps } = useConfirmedMutation(
+    () => reopenMonth(month),
+    () => showSuccessToast(t('totals.reopen.done')),
+  );
 
   return (
     <>
@@ -32,20 +23,16 @@ export function ReopenMonthButton({ month }: { month: Month }): ReactElement {
         variant="outline"
         icon="lock-open-outline"
         label={t('totals.reopen.action')}
-        onPress={() => setIsConfirming(true)}
+        onPress={openSheet}
       />
       <ConfirmationSheet
-        isVisible={isConfirming}
+        {...sheetProps}
         isDestructive
         icon="lock-open-outline"
         title={t('totals.reopen.title', { month: formatMonth(month, 'monthYear') })}
         message={t('totals.reopen.message')}
         confirmLabel={t('totals.reopen.confirm')}
         cancelLabel={t('totals.reopen.cancel')}
-        isBusy={isLoading}
-        failure={error}
-        onConfirm={confirmReopening}
-        onCancel={closeSheet}
       />
     </>
   );
