@@ -34,9 +34,7 @@ export function CredentialFields({
         rules={createPatternRules(CONGREGATION_CODE_PATTERN, t('congregationCode.invalid'))}
         {...CODE_INPUT_PROPS}
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('email')}
+        onNext={() => setFocus('email')}
       />
       <TextField
         control={control}
@@ -48,9 +46,7 @@ export function CredentialFields({
         autoCapitalize="none"
         autoComplete="username"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
+        onNext={() => setFocus('password')}
       />
       <PasswordField
         control={control}

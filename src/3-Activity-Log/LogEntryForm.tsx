@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +48,6 @@ export function LogEntryForm({
   timerMinutes,
 }: LogEntryFormProps): ReactElement {
   const { t } = useTranslation(['log', 'common']);
-  const navigation = useNavigation();
   const isFirstSyncPending = useIsFirstSyncPending();
   const [id] = useState(() => storedEntry?.id ?? createUuid());
   const form = useForm<LogEntryValues>({
@@ -57,7 +55,7 @@ export function LogEntryForm({
   });
   const { control, formState, getFieldState, resetField, trigger } = form;
   const [date, isCredit] = useWatch({ control, name: ['date', 'isCredit'] });
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const dayTotals: DayTotals = useGetDayTotalsQuery(
     { date, excludedEntryId: id },
     { selectFromResult: result => result.currentData ?? EMPTY_DAY },
@@ -94,20 +92,15 @@ export function LogEntryForm({
     return code ? getErrorMessage({ code }) : undefined;
   }
 
-  function closeScreen(): void {
-    disableGuard();
-    navigation.goBack();
-  }
-
   return (
     <FormScreen
       title={storedEntry ? t('editTitle') : t('common:titles.logActivity')}
       actions={
         <>
           {storedEntry && lockedMonth !== storedMonth && (
-            <DeleteEntryButton entryId={id} onDeleted={closeScreen} />
+            <DeleteEntryButton entryId={id} onDeleted={closeForm} />
           )}
-          {isFromTimer && <DiscardTimerButton onDiscarded={closeScreen} />}
+          {isFromTimer && <DiscardTimerButton onDiscarded={closeForm} />}
         </>
       }
       footer={
@@ -120,7 +113,7 @@ export function LogEntryForm({
             createEntry={createEntry}
             isFromTimer={isFromTimer}
             isDisabled={Boolean(lockedMonth)}
-            onSaved={closeScreen}
+            onSaved={closeForm}
           />
         </>
       }

@@ -79,9 +79,7 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('address')}
+        onNext={() => setFocus('address')}
       />
       <TextField
         control={control}
@@ -92,9 +90,7 @@ export function ContactForm({ contact }: { contact?: Contact }): ReactElement {
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('topicText')}
+        onNext={() => setFocus('topicText')}
       />
       <TopicsField form={form} />
       <Card>

@@ -32,9 +32,7 @@ export function VisitFormFields({ form }: { form: UseFormReturn<VisitFields> }):
         label={t('visit.topic')}
         placeholder={t('visit.topicPlaceholder')}
         maxLength={MAX_LABEL_LENGTH}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('note')}
+        onNext={() => setFocus('note')}
       />
       <TopicSuggestions
         query={topic}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -32,18 +31,12 @@ interface TalkFormProps {
 export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
   const { t } = useTranslation(['meetings', 'common']);
   const { formatTimeZone } = useFormatters();
-  const navigation = useNavigation();
   const { timezone } = useProfile().congregation;
   const { control, formState, handleSubmit, setFocus } = useForm<TalkValues>({
     defaultValues: getDefaultValues(data, timezone, useNow()),
   });
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const [saveTalk, { error }] = useSaveTalkMutation();
-
-  function closeForm(): void {
-    disableGuard();
-    navigation.goBack();
-  }
 
   async function submitTalk(values: TalkValues): Promise<void> {
     // Saving unchanged values would overwrite an edit that arrived while the form was open.
@@ -74,9 +67,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
         label={t('form.title')}
         rules={{ validate: title => title.trim() !== '' || t('form.titleRequired') }}
         maxLength={MAX_LABEL_LENGTH}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('speaker')}
+        onNext={() => setFocus('speaker')}
       />
       <TextField
         control={control}
@@ -86,9 +77,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('originCongregation')}
+        onNext={() => setFocus('originCongregation')}
       />
       <TextField
         control={control}
@@ -98,7 +87,7 @@ export function TalkForm({ talkId, isNew, data }: TalkFormProps): ReactElement {
         maxLength={MAX_LABEL_LENGTH}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <DateField
         control={control}

@@ -25,7 +25,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
   const { control, formState, handleSubmit, setError, setFocus } = useForm({
     defaultValues: { currentPassword: '', newPassword: '' },
   });
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const formError = formState.errors.root?.message;
   const lengthMessage = t('password.tooShort', { minLength: MIN_PASSWORD_LENGTH });
 
@@ -35,11 +35,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
         setPassword(needsCurrentPassword ? passwords : { newPassword: passwords.newPassword }),
       );
       showSuccessToast(t('password.saved'));
-      disableGuard();
-      // The form can be left while the request is pending.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeForm();
     } catch (error) {
       const field = toFailure(error).code === 'wrong_password' ? 'currentPassword' : 'root';
       setError(field, { message: getErrorMessage(error) });
@@ -78,9 +74,7 @@ export function PasswordScreen({ navigation }: ScreenProps<'Password'>): ReactEl
           label={t('password.current')}
           rules={{ required: t('errors:current_password_required') }}
           maxLength={MAX_PASSWORD_LENGTH}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => setFocus('newPassword')}
+          onNext={() => setFocus('newPassword')}
         />
       )}
       <PasswordField

@@ -14,7 +14,6 @@ import { getChangedFields } from '../../domain/edits';
 import { MAX_DEADLINE_DAY, MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { Congregation } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
-import type { ScreenProps } from '../../navigation/routes';
 import { useNow, useProfile } from '../../state/hooks';
 import { useUpdateCongregationMutation } from '../../state/memberEndpoints';
 import { CongregationCodeCard } from './CongregationCodeCard';
@@ -22,16 +21,14 @@ import { TimeZoneField } from './TimeZoneField';
 
 type CongregationValues = Pick<Congregation, 'name' | 'deadlineDay' | 'timezone'>;
 
-export function CongregationSettingsScreen({
-  navigation,
-}: ScreenProps<'CongregationSettings'>): ReactElement {
+export function CongregationSettingsScreen(): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const { formatDate, formatMonth } = useFormatters();
   const { congregation } = useProfile();
   const { name, deadlineDay, timezone } = congregation;
   const [initial] = useState({ name, deadlineDay, timezone });
   const { control, formState, handleSubmit } = useForm({ defaultValues: initial });
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const [updateCongregation, { error: saveError }] = useUpdateCongregationMutation();
 
   const chosenDay = useWatch({ control, name: 'deadlineDay' });
@@ -44,11 +41,7 @@ export function CongregationSettingsScreen({
       return;
     }
     showSuccessToast(t('form.saved'));
-    disableGuard();
-    // The form can be left while the request is pending.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeForm();
   }
 
   return (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -36,7 +35,6 @@ interface MemberFormProps {
 
 export function MemberForm({ member, groupNames }: MemberFormProps): ReactElement {
   const { t } = useTranslation(['members', 'common']);
-  const navigation = useNavigation();
   const { congregation, member: secretary } = useProfile();
   const today = getCongregationDate(useNow(), congregation);
   const [initialValues] = useState(() =>
@@ -44,7 +42,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
   );
   const form = useForm({ defaultValues: initialValues });
   const { control, formState } = form;
-  const { discardSheet, disableGuard } = useDiscardGuard(formState.isDirty);
+  const { discardSheet, closeForm } = useDiscardGuard(formState.isDirty);
   const [createMember, creation] = useCreateMemberMutation();
   const [updateMember, update] = useUpdateMemberMutation();
   const saveError = creation.error ?? update.error;
@@ -65,11 +63,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
         member ? t('form.saved') : t('form.added', { name: savedMember.displayName }),
       );
     }
-    disableGuard();
-    // The form can be left while the request is pending.
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeForm();
   }
 
   return (
@@ -95,11 +89,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() =>
-          form.setFocus(member?.accessStatus === 'joined' ? 'groupName' : 'email')
-        }
+        onNext={() => form.setFocus(member?.accessStatus === 'joined' ? 'groupName' : 'email')}
       />
       {member?.accessStatus === 'joined' ? (
         <FieldFrame label={t('common:labels.email')} hint={t('form.emailLockedHint')}>
@@ -120,9 +110,7 @@ export function MemberForm({ member, groupNames }: MemberFormProps): ReactElemen
           autoCapitalize="none"
           autoComplete="off"
           autoCorrect={false}
-          enterKeyHint="next"
-          submitBehavior="submit"
-          onSubmitEditing={() => form.setFocus('groupName')}
+          onNext={() => form.setFocus('groupName')}
         />
       )}
       <GroupField form={form} groupNames={groupNames} />

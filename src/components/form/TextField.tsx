@@ -8,11 +8,13 @@ import { LARGE_FONT_SCALE } from '../textMetrics';
 import { FieldFrame } from './FieldFrame';
 import type { FieldProps } from './fieldProps';
 
-export type TextFieldProps<Values extends FieldValues, Name extends FieldPath<Values>> = FieldProps<
-  Values,
-  Name
-> &
-  Omit<TextBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'>;
+export interface TextFieldProps<Values extends FieldValues, Name extends FieldPath<Values>>
+  extends
+    FieldProps<Values, Name>,
+    Omit<TextBoxProps, 'value' | 'onChangeText' | 'onBlur' | 'ref'> {
+  /** Makes the return key a Next key that calls this and keeps the keyboard open. */
+  onNext?(): void;
+}
 
 /** `maxLength` is a validation rule here, because the input's own limit truncates pasted text. */
 export function TextField<Values extends FieldValues, Name extends FieldPath<Values>>({
@@ -23,6 +25,7 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
   hint,
   placeholder,
   maxLength,
+  onNext,
   ...inputProps
 }: TextFieldProps<Values, Name>): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +42,9 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
     name,
     rules: { maxLength: lengthRule, ...rules },
   });
+  const nextKeyProps: TextBoxProps = onNext
+    ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext }
+    : {};
   return (
     <FieldFrame
       label={label}
@@ -53,6 +59,7 @@ export function TextField<Values extends FieldValues, Name extends FieldPath<Val
         onChangeText={field.onChange}
         onBlur={field.onBlur}
         isInvalid={fieldState.invalid}
+        {...nextKeyProps}
         {...inputProps}
       />
     </FieldFrame>

@@ -10,6 +10,8 @@ interface DiscardGuard {
   discardSheet: ReactElement;
   /** Call this after a save and before navigating away, so that leaving asks nothing. */
   disableGuard(): void;
+  /** Goes back without asking. It does nothing if the form was left while its save was pending. */
+  closeForm(): void;
 }
 
 /** Asks before a screen with unsaved changes is left by its header, a swipe or Android Back. */
@@ -39,10 +41,16 @@ export function useDiscardGuard(isDirty: boolean): DiscardGuard {
     },
   });
 
-  return {
-    discardSheet: <BottomSheet {...discardSheetProps} />,
-    disableGuard: () => {
-      isDisabled.current = true;
-    },
-  };
+  function disableGuard(): void {
+    isDisabled.current = true;
+  }
+
+  function closeForm(): void {
+    disableGuard();
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  return { discardSheet: <BottomSheet {...discardSheetProps} />, disableGuard, closeForm };
 }
