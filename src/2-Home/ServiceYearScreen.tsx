@@ -7,10 +7,10 @@ import { Card } from '../components/Card';
 import { ListGroup } from '../components/ListGroup';
 import { LocalErrorState } from '../components/LocalErrorState';
 import { Notice } from '../components/Notice';
-import { PeriodSwitcher } from '../components/PeriodSwitcher';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionHeader } from '../components/SectionHeader';
 import { StackScreen } from '../components/StackScreen';
+import { YearSwitcher } from '../components/YearSwitcher';
 import { getMonthOfDate } from '../domain/calendar';
 import { CREDIT_CAP_HOURS, getCreditHours } from '../domain/credit';
 import { getHistoryRange, type SummaryInput } from '../domain/monthSummary';
@@ -39,7 +39,7 @@ export function ServiceYearScreen(): ReactElement {
 }
 
 function ServiceYearContent({ input }: { input: SummaryInput }): ReactElement {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation('home');
   const { formatHours, formatServiceYear } = useFormatters();
   const firstYear = getServiceYear(getHistoryRange(input).firstMonth);
   const currentYear = getServiceYear(getMonthOfDate(input.today));
@@ -51,22 +51,16 @@ function ServiceYearContent({ input }: { input: SummaryInput }): ReactElement {
   return (
     <>
       <Card>
-        <PeriodSwitcher
-          previous={{
-            label: t('common:monthPicker.previousYear'),
-            isDisabled: startYear <= firstYear,
-            onPress: () => setStartYear(startYear - 1),
-          }}
-          next={{
-            label: t('common:monthPicker.nextYear'),
-            isDisabled: startYear >= currentYear,
-            onPress: () => setStartYear(startYear + 1),
-          }}
+        <YearSwitcher
+          value={startYear}
+          minYear={firstYear}
+          maxYear={currentYear}
+          onChange={setStartYear}
         >
           <AppText role="heading" variant="title" isCentered>
             {formatServiceYear(startYear)}
           </AppText>
-        </PeriodSwitcher>
+        </YearSwitcher>
         <HoursFigure
           minutes={year.totalMinutes}
           badge={

@@ -1,12 +1,12 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ChoiceChips } from '../components/ChoiceChips';
+import { useDatePicker } from '../components/useDatePicker';
 import { addDays } from '../domain/calendar';
 import { MIN_DATE } from '../domain/limits';
 import type { CalendarDate } from '../domain/records';
 import { capitalize } from '../i18n/formatters';
-import { useServices } from '../platform/ServicesContext';
 import type { LogEntryValues } from './logEntryValues';
 
 const OTHER_DATE = 'other';
@@ -18,9 +18,14 @@ interface DateChipsProps {
 
 export function DateChips({ control, today }: DateChipsProps): ReactElement {
   const { t } = useTranslation(['log', 'common']);
-  const { DatePicker } = useServices();
   const { field } = useController({ control, name: 'date' });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { picker, openPicker } = useDatePicker({
+    mode: 'date',
+    value: field.value,
+    minimumDate: MIN_DATE,
+    maximumDate: today,
+    onConfirm: field.onChange,
+  });
   const yesterday = addDays(today, -1);
 
   return (
@@ -34,22 +39,9 @@ export function DateChips({ control, today }: DateChipsProps): ReactElement {
           { value: OTHER_DATE, label: t('date.other'), icon: 'calendar-outline' },
         ]}
         value={[today, yesterday].includes(field.value) ? field.value : OTHER_DATE}
-        onChange={value =>
-          value === OTHER_DATE ? setIsPickerVisible(true) : field.onChange(value)
-        }
+        onChange={value => (value === OTHER_DATE ? openPicker() : field.onChange(value))}
       />
-      <DatePicker
-        isVisible={isPickerVisible}
-        mode="date"
-        value={field.value}
-        minimumDate={MIN_DATE}
-        maximumDate={today}
-        onConfirm={date => {
-          setIsPickerVisible(false);
-          field.onChange(date);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
-      />
+      {picker}
     </>
   );
 }

@@ -1,13 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { Chip } from '../components/Chip';
 import { ChipRow } from '../components/ChipRow';
+import { useDatePicker } from '../components/useDatePicker';
 import { addDays } from '../domain/calendar';
 import { MAX_DATE } from '../domain/limits';
 import type { CalendarDate } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { useServices } from '../platform/ServicesContext';
 import { useToday } from '../state/hooks';
 
 const PRESETS = [
@@ -24,9 +24,14 @@ interface NextVisitChipsProps {
 export function NextVisitChips({ value, onChange }: NextVisitChipsProps): ReactElement {
   const { t } = useTranslation('visits');
   const { formatDate } = useFormatters();
-  const { DatePicker } = useServices();
   const today = useToday();
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { picker, openPicker } = useDatePicker({
+    mode: 'date',
+    value: value !== null && value > today ? value : today,
+    minimumDate: today,
+    maximumDate: MAX_DATE,
+    onConfirm: onChange,
+  });
 
   const presets = PRESETS.map(({ name, dayCount }) => ({ name, date: addDays(today, dayCount) }));
   const isOtherDate = value !== null && presets.every(({ date }) => date !== value);
@@ -52,7 +57,7 @@ export function NextVisitChips({ value, onChange }: NextVisitChipsProps): ReactE
           isSelected={isOtherDate}
           onPress={() => {
             Keyboard.dismiss();
-            setIsPickerVisible(true);
+            openPicker();
           }}
         />
         <Chip
@@ -61,18 +66,7 @@ export function NextVisitChips({ value, onChange }: NextVisitChipsProps): ReactE
           onPress={() => onChange(null)}
         />
       </ChipRow>
-      <DatePicker
-        isVisible={isPickerVisible}
-        mode="date"
-        value={value !== null && value > today ? value : today}
-        minimumDate={today}
-        maximumDate={MAX_DATE}
-        onConfirm={date => {
-          setIsPickerVisible(false);
-          onChange(date);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
-      />
+      {picker}
     </>
   );
 }

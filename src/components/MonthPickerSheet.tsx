@@ -16,7 +16,7 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
-import { PeriodSwitcher } from './PeriodSwitcher';
+import { YearSwitcher } from './YearSwitcher';
 import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 export interface MonthChoiceProps {
@@ -68,22 +68,16 @@ function MonthGrid({
   useChangeAnnouncement(String(year));
   return (
     <>
-      <PeriodSwitcher
-        previous={{
-          label: t('monthPicker.previousYear'),
-          isDisabled: year <= getYear(minMonth),
-          onPress: () => setYear(year - 1),
-        }}
-        next={{
-          label: t('monthPicker.nextYear'),
-          isDisabled: year >= getYear(maxMonth),
-          onPress: () => setYear(year + 1),
-        }}
+      <YearSwitcher
+        value={year}
+        minYear={getYear(minMonth)}
+        maxYear={getYear(maxMonth)}
+        onChange={setYear}
       >
         <AppText variant="title" isCentered>
           {year}
         </AppText>
-      </PeriodSwitcher>
+      </YearSwitcher>
       <ChipRow role="radiogroup" aria-label={String(year)}>
         {listMonths(createMonth(year, 1), createMonth(year, MONTHS_PER_YEAR)).map(month => (
           <Chip

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
-import { PeriodSwitcher } from '../../components/PeriodSwitcher';
+import { YearSwitcher } from '../../components/YearSwitcher';
 import { getMonthOfDate, getYear } from '../../domain/calendar';
 import { MIN_DATE } from '../../domain/limits';
 import { getServiceYear } from '../../domain/serviceYear';
@@ -19,17 +19,11 @@ export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProp
   const currentServiceYear = getServiceYear(getMonthOfDate(useCongregationDate()));
   const serviceYear = formatServiceYear(value);
   return (
-    <PeriodSwitcher
-      previous={{
-        label: t('monthPicker.previousYear'),
-        isDisabled: value <= getYear(MIN_DATE),
-        onPress: () => onChange(value - 1),
-      }}
-      next={{
-        label: t('monthPicker.nextYear'),
-        isDisabled: value >= currentServiceYear,
-        onPress: () => onChange(value + 1),
-      }}
+    <YearSwitcher
+      value={value}
+      minYear={getYear(MIN_DATE)}
+      maxYear={currentServiceYear}
+      onChange={onChange}
     >
       <AppText
         variant="title"
@@ -39,6 +33,6 @@ export function ServiceYearSwitcher({ value, onChange }: ServiceYearSwitcherProp
       >
         {serviceYear}
       </AppText>
-    </PeriodSwitcher>
+    </YearSwitcher>
   );
 }

@@ -4,40 +4,32 @@ import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { SPACING, stateStyles } from '../../theme';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
-import { IconButton } from '../IconButton';
 import { useBoxStyles } from '../TextBox';
 import { FieldFrame, type FieldFrameProps } from './FieldFrame';
 
 interface PickerBoxProps extends Omit<FieldFrameProps, 'children'> {
   icon: IconName;
-  /** The chosen value as text, or null to show `placeholder`. */
-  valueText: string | null;
-  placeholder?: string;
+  valueText: string;
   onPress(): void;
-  /** Adds a clear button while there is a value. */
-  onClear?(): void;
 }
 
 /** A labelled field that shows a value and opens a picker for it. */
 export function PickerBox({
   icon,
   valueText,
-  placeholder,
   onPress,
-  onClear,
   label,
   hint,
   errorMessage,
 }: PickerBoxProps): ReactElement {
   const { t } = useTranslation();
   const boxStyles = useBoxStyles();
-  const text = valueText ?? placeholder;
   return (
     <FieldFrame label={label} hint={hint} errorMessage={errorMessage}>
       <View style={[boxStyles.box, Boolean(errorMessage) && boxStyles.invalid]}>
         <Pressable
           role="button"
-          aria-label={t('form.labelWithValue', { label, value: text })}
+          aria-label={t('form.labelWithValue', { label, value: valueText })}
           onPress={() => {
             Keyboard.dismiss();
             onPress();
@@ -45,18 +37,8 @@ export function PickerBox({
           style={({ pressed }) => [styles.button, pressed && stateStyles.pressed]}
         >
           <Icon name={icon} size={20} />
-          <AppText color={valueText === null ? 'textMuted' : 'text'} style={styles.text}>
-            {text}
-          </AppText>
+          <AppText style={styles.text}>{valueText}</AppText>
         </Pressable>
-        {onClear && valueText !== null && (
-          <IconButton
-            icon="close-circle"
-            color="textMuted"
-            label={t('form.clear', { label })}
-            onPress={onClear}
-          />
-        )}
       </View>
     </FieldFrame>
   );

@@ -1,7 +1,7 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useFormatters } from '../../i18n/formatters';
-import { useServices } from '../../platform/ServicesContext';
+import { useDatePicker } from '../useDatePicker';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './fieldProps';
 
@@ -14,9 +14,12 @@ export function TimeField<Values extends FieldValues, Name extends FieldPath<Val
   hint,
 }: FieldProps<Values, Name>): ReactElement {
   const { formatTime } = useFormatters();
-  const { DatePicker } = useServices();
   const { field, fieldState } = useController({ control, name, rules });
-  const [isPickerVisible, setIsPickerVisible] = useState(false);
+  const { picker, openPicker } = useDatePicker({
+    mode: 'time',
+    value: field.value,
+    onConfirm: field.onChange,
+  });
   return (
     <>
       <PickerBox
@@ -25,18 +28,9 @@ export function TimeField<Values extends FieldValues, Name extends FieldPath<Val
         errorMessage={fieldState.error?.message}
         icon="time-outline"
         valueText={formatTime(field.value)}
-        onPress={() => setIsPickerVisible(true)}
+        onPress={openPicker}
       />
-      <DatePicker
-        isVisible={isPickerVisible}
-        mode="time"
-        value={field.value}
-        onConfirm={time => {
-          setIsPickerVisible(false);
-          field.onChange(time);
-        }}
-        onCancel={() => setIsPickerVisible(false)}
-      />
+      {picker}
     </>
   );
 }
