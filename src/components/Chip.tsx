@@ -14,7 +14,7 @@ interface ChipProps {
   isSelected?: boolean;
   isDisabled?: boolean;
   /** Defaults to `radio` for a chip with `isSelected`, and to `button` otherwise. */
-  role?: 'button' | 'radio' | 'checkbox';
+  role?: 'button' | 'radio';
   'aria-label'?: string;
   /** Without it the chip is plain text. */
   onPress?(): void;

@@ -14,7 +14,6 @@ export interface ChoiceChipsProps<Value extends OptionValue> {
   onChange(value: Value): void;
   /** `fill` stretches the chips across the row. */
   layout?: 'wrap' | 'fill' | 'scroll';
-  isDisabled?: boolean;
 }
 
 export function ChoiceChips<Value extends OptionValue>({
@@ -23,7 +22,6 @@ export function ChoiceChips<Value extends OptionValue>({
   value,
   onChange,
   layout = 'wrap',
-  isDisabled,
 }: ChoiceChipsProps<Value>): ReactElement {
   return (
     <ChipRow role="radiogroup" aria-label={label} isScrollable={layout === 'scroll'}>
@@ -33,7 +31,6 @@ export function ChoiceChips<Value extends OptionValue>({
           label={option.label}
           icon={option.icon}
           isSelected={option.value === value}
-          isDisabled={isDisabled}
           onPress={() => onChange(option.value)}
           style={layout === 'fill' && styles.fill}
         />

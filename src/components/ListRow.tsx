@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, useWindowDimensions, View, type AccessibilityProps } from 'react-native';
-import { createThemedStyles, SPACING, stateStyles, type ColorName } from '../theme';
+import { createThemedStyles, SPACING, type ColorName } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { estimateMinTextWidth, LARGE_FONT_SCALE } from './textMetrics';
@@ -31,7 +31,6 @@ export interface ListRowProps extends Pick<
   trailing?: ReactNode;
   /** By default a pressable row has a chevron, unless it has `trailing` or `actionLabel`. */
   hasChevron?: boolean;
-  isDisabled?: boolean;
   onPress?(): void;
   /** Runs on touch, in time to prefetch what `onPress` opens. */
   onPressIn?(): void;
@@ -52,7 +51,6 @@ export function ListRow({
   onPress,
   onPressIn,
   hasChevron = Boolean(onPress) && !trailing && !actionLabel,
-  isDisabled = false,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles();
@@ -112,14 +110,9 @@ export function ListRow({
   return (
     <Pressable
       role="button"
-      disabled={isDisabled}
       onPress={() => onPress()}
       onPressIn={onPressIn}
-      style={({ pressed }) => [
-        styles.row,
-        pressed && styles.pressed,
-        isDisabled && stateStyles.disabled,
-      ]}
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
       {...accessibilityProps}
     >
       {content}

@@ -1,14 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  createMonth,
-  getMonthOfDate,
-  getYear,
-  listMonths,
-  MONTHS_PER_YEAR,
-} from '../domain/calendar';
-import { MAX_DATE, MIN_DATE } from '../domain/limits';
+import { createMonth, getYear, listMonths, MONTHS_PER_YEAR } from '../domain/calendar';
+import { MAX_MONTH, MIN_MONTH } from '../domain/limits';
 import type { Month } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { RADIUS, TOUCH_TARGET } from '../theme';
@@ -21,7 +15,6 @@ import { useChangeAnnouncement } from './useChangeAnnouncement';
 
 export interface MonthChoiceProps {
   value: Month;
-  minMonth?: Month;
   maxMonth?: Month;
   onChange(month: Month): void;
 }
@@ -31,9 +24,6 @@ interface MonthPickerSheetProps extends MonthChoiceProps {
   title?: string;
   onClose(): void;
 }
-
-export const MIN_MONTH = getMonthOfDate(MIN_DATE);
-export const MAX_MONTH = getMonthOfDate(MAX_DATE);
 
 export function MonthPickerSheet({
   isVisible,
@@ -56,12 +46,7 @@ export function MonthPickerSheet({
   );
 }
 
-function MonthGrid({
-  value,
-  minMonth = MIN_MONTH,
-  maxMonth = MAX_MONTH,
-  onChange,
-}: MonthChoiceProps): ReactElement {
+function MonthGrid({ value, maxMonth = MAX_MONTH, onChange }: MonthChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [year, setYear] = useState(getYear(value));
@@ -70,7 +55,7 @@ function MonthGrid({
     <>
       <YearSwitcher
         value={year}
-        minYear={getYear(minMonth)}
+        minYear={getYear(MIN_MONTH)}
         maxYear={getYear(maxMonth)}
         onChange={setYear}
       >
@@ -85,7 +70,7 @@ function MonthGrid({
             label={capitalize(formatMonth(month, 'monthShort'))}
             aria-label={formatMonth(month, 'monthYear')}
             isSelected={month === value}
-            isDisabled={month < minMonth || month > maxMonth}
+            isDisabled={month < MIN_MONTH || month > maxMonth}
             onPress={() => onChange(month)}
             style={styles.month}
           />

@@ -2,15 +2,16 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { addMonths } from '../domain/calendar';
+import { MAX_MONTH, MIN_MONTH } from '../domain/limits';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { stateStyles, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
-import { MAX_MONTH, MIN_MONTH, MonthPickerSheet, type MonthChoiceProps } from './MonthPickerSheet';
+import { MonthPickerSheet, type MonthChoiceProps } from './MonthPickerSheet';
 import { PeriodSwitcher } from './PeriodSwitcher';
 
 /** Steps through months. A tap on the month's name opens the month picker. */
 export function MonthSwitcher(props: MonthChoiceProps): ReactElement {
-  const { value, minMonth = MIN_MONTH, maxMonth = MAX_MONTH, onChange } = props;
+  const { value, maxMonth = MAX_MONTH, onChange } = props;
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -19,7 +20,7 @@ export function MonthSwitcher(props: MonthChoiceProps): ReactElement {
     <PeriodSwitcher
       previous={{
         label: t('monthPicker.previousMonth'),
-        isDisabled: value <= minMonth,
+        isDisabled: value <= MIN_MONTH,
         onPress: () => onChange(addMonths(value, -1)),
       }}
       next={{

@@ -5,24 +5,17 @@ import type { Option, OptionValue } from './options';
 
 interface OptionRowProps {
   option: Option<OptionValue>;
-  /** Undefined for a command in a menu, which has no radio mark. */
-  isSelected?: boolean;
+  isSelected: boolean;
   onPress(): void;
 }
 
 export function OptionRow({ option, isSelected, onPress }: OptionRowProps): ReactElement {
-  const rowProps = {
-    title: option.label,
-    subtitle: option.description,
-    icon: option.icon,
-    onPress,
-  };
-  if (isSelected === undefined) {
-    return <ListRow {...rowProps} hasChevron={false} />;
-  }
   return (
     <ListRow
-      {...rowProps}
+      title={option.label}
+      subtitle={option.description}
+      icon={option.icon}
+      onPress={onPress}
       role="radio"
       aria-checked={isSelected}
       trailing={

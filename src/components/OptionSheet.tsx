@@ -11,8 +11,7 @@ interface OptionSheetProps<Value extends OptionValue> {
   isVisible: boolean;
   title: string;
   options: readonly Option<Value>[];
-  /** The selected value. Without it the sheet is a menu of commands. */
-  value?: Value;
+  value: Value;
   /** Shows a search field. The caller filters `options`. */
   search?: SearchFieldProps;
   /** Shown when there are no options. */
@@ -54,7 +53,7 @@ export function OptionSheet<Value extends OptionValue>({
             {index > 0 && <Divider isInset />}
             <OptionRow
               option={option}
-              isSelected={value === undefined ? undefined : option.value === value}
+              isSelected={option.value === value}
               onPress={() => {
                 onClose();
                 onSelect(option.value);

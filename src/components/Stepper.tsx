@@ -18,7 +18,6 @@ export interface StepperProps {
   onChange(value: number): void;
   min?: number;
   max?: number;
-  isDisabled?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -29,7 +28,6 @@ export function Stepper({
   onChange,
   min = 0,
   max = MAX_COUNT,
-  isDisabled = false,
   ref,
 }: StepperProps): ReactElement {
   const { t } = useTranslation();
@@ -60,7 +58,7 @@ export function Stepper({
         icon="remove"
         label={t('form.decrease', { label })}
         isFilled
-        isDisabled={isDisabled || currentValue <= min}
+        isDisabled={currentValue <= min}
         onPress={() => changeValue(currentValue - 1)}
       />
       <NumberInput
@@ -70,7 +68,6 @@ export function Stepper({
         placeholder="0"
         onChangeText={changeText}
         onBlur={() => setIncompleteText(null)}
-        readOnly={isDisabled}
         maxFontSizeMultiplier={MAX_INPUT_FONT_SCALE}
         style={[
           textStyles.statistic,
@@ -82,7 +79,7 @@ export function Stepper({
         icon="add"
         label={t('form.increase', { label })}
         isFilled
-        isDisabled={isDisabled || currentValue >= max}
+        isDisabled={currentValue >= max}
         onPress={() => changeValue(currentValue + 1)}
       />
     </View>

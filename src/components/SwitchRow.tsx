@@ -8,7 +8,7 @@ const TRACK_WIDTH = 50;
 const TRACK_PADDING = 3;
 const THUMB_SIZE = 24;
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
 }

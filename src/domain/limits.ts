@@ -1,3 +1,4 @@
+import { getMonthOfDate } from './calendar';
 import type { CalendarDate } from './records';
 
 // The server refuses input past these limits, so forms and sync enforce them first.
@@ -16,6 +17,8 @@ export const MAX_TOPICS_PER_CONTACT = 50;
 
 export const MIN_DATE: CalendarDate = '2000-01-01';
 export const MAX_DATE: CalendarDate = '2100-12-31';
+export const MIN_MONTH = getMonthOfDate(MIN_DATE);
+export const MAX_MONTH = getMonthOfDate(MAX_DATE);
 
 export const MAX_DEADLINE_DAY = 28;
 export const MAX_MINUTES_PER_DAY = 24 * 60;

@@ -9,7 +9,6 @@ import { i18n } from '.';
 // The examples are for en-GB.
 const DATE_STYLES = {
   day: { day: 'numeric' }, // 14
-  weekday: { weekday: 'long' }, // Thursday
   weekdayShort: { weekday: 'short' }, // Thu
   weekdayNarrow: { weekday: 'narrow' }, // T
   weekdayDay: { weekday: 'long', day: 'numeric' }, // Thursday 14

@@ -20,10 +20,10 @@ interface ChoiceFieldProps<
 > extends FieldProps<Values, Name> {
   options: readonly Option<FieldPathValue<Values, Name>>[];
   /**
-   * `wrap` and `fill` put chips under the label. `row` puts them beside it, in a `ListGroup`.
+   * `fill` puts chips under the label. `row` puts them beside it, in a `ListGroup`.
    * `list` gives each option a row with its description.
    */
-  layout?: 'wrap' | 'fill' | 'row' | 'list';
+  layout: 'fill' | 'row' | 'list';
 }
 
 export function ChoiceField<Values extends FieldValues, Name extends FieldPath<Values>>({
@@ -33,7 +33,7 @@ export function ChoiceField<Values extends FieldValues, Name extends FieldPath<V
   label,
   hint,
   options,
-  layout = 'wrap',
+  layout,
 }: ChoiceFieldProps<Values, Name>): ReactElement {
   const { field, fieldState } = useController({ control, name, rules });
   const frameProps = { label, hint, errorMessage: fieldState.error?.message };

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { capitalize, useFormatters } from '../../i18n/formatters';
-import { MonthPickerSheet, type MonthChoiceProps } from '../MonthPickerSheet';
+import { MonthPickerSheet } from '../MonthPickerSheet';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './fieldProps';
 
@@ -12,8 +12,7 @@ export function MonthField<Values extends FieldValues, Name extends FieldPath<Va
   rules,
   label,
   hint,
-  ...monthRange
-}: FieldProps<Values, Name> & Pick<MonthChoiceProps, 'minMonth' | 'maxMonth'>): ReactElement {
+}: FieldProps<Values, Name>): ReactElement {
   const { formatMonth } = useFormatters();
   const { field, fieldState } = useController({ control, name, rules });
   const [isPickerVisible, setIsPickerVisible] = useState(false);
@@ -28,7 +27,6 @@ export function MonthField<Values extends FieldValues, Name extends FieldPath<Va
         onPress={() => setIsPickerVisible(true)}
       />
       <MonthPickerSheet
-        {...monthRange}
         isVisible={isPickerVisible}
         title={label}
         value={field.value}

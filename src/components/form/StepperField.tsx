@@ -12,7 +12,7 @@ export function StepperField<Values extends FieldValues, Name extends FieldPath<
   label,
   hint,
   ...stepperProps
-}: FieldProps<Values, Name> & Pick<StepperProps, 'min' | 'max' | 'isDisabled'>): ReactElement {
+}: FieldProps<Values, Name> & Pick<StepperProps, 'min' | 'max'>): ReactElement {
   const { field, fieldState } = useController({ control, name, rules });
   return (
     <FieldRow label={label} hint={hint} errorMessage={fieldState.error?.message}>
