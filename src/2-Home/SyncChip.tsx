@@ -7,11 +7,12 @@ import { useChangeAnnouncement } from '../components/useChangeAnnouncement';
 import type { SyncState } from '../domain/records';
 import type { Change } from '../domain/syncedRecords';
 import { useAppSelector } from '../state/hooks';
-import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
+import { useListUnsyncedChangesQuery } from '../state/syncEndpoints';
+import { selectHasSynced } from '../state/syncSlice';
 import { SPACING, stateStyles, TOUCH_TARGET } from '../theme';
 
 export function SyncChip(): ReactElement | null {
-  const { isLoading, pendingCount, rejectedCount } = useListUnsyncedRecordsQuery(undefined, {
+  const { isLoading, pendingCount, rejectedCount } = useListUnsyncedChangesQuery(undefined, {
     selectFromResult: result => ({
       isLoading: result.isLoading,
       pendingCount: countRecords(result.data ?? [], 'pending'),
@@ -56,7 +57,7 @@ function SyncButton({
 function useSyncBadge(pendingCount: number): BadgeProps {
   const { t } = useTranslation('home');
   const isOffline = useAppSelector(({ sync }) => !sync.isOnline || sync.failure !== null);
-  const hasSynced = useAppSelector(({ sync }) => sync.lastSyncedAt !== null);
+  const hasSynced = useAppSelector(selectHasSynced);
   if (pendingCount > 0) {
     return {
       label: t('sync.pending', { count: pendingCount }),

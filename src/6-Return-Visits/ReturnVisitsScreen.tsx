@@ -7,6 +7,7 @@ import { SectionScreen } from '../components/SectionScreen';
 import type { ScreenProps } from '../navigation/routes';
 import { useListContactsQuery } from '../state/contactEndpoints';
 import { useAppSelector } from '../state/hooks';
+import { selectHasSynced } from '../state/syncSlice';
 import { useSyncRefresh } from '../state/useSyncRefresh';
 import { ContactList } from './ContactList';
 
@@ -14,7 +15,7 @@ export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>):
   const { t } = useTranslation(['visits', 'common']);
   const { data: contacts, error, refetch } = useListContactsQuery();
   const refreshProps = useSyncRefresh();
-  const hasSynced = useAppSelector(state => state.sync.lastSyncedAt !== null);
+  const hasSynced = useAppSelector(selectHasSynced);
 
   function openContactForm(): void {
     navigation.navigate('ContactForm');

@@ -6,14 +6,14 @@ import { isUnsent } from '../domain/syncedRecords';
 import { describeUnsentRecords } from '../i18n/describeUnsentRecords';
 import { useAppDispatch, useAppSelector } from '../state/hooks';
 import { signOut } from '../state/sessionThunks';
-import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
+import { useListUnsyncedChangesQuery } from '../state/syncEndpoints';
 
 export function SignOutSheet({ onClose }: { onClose(): void }): ReactElement {
   const { t } = useTranslation(['settings', 'sync']);
   const dispatch = useAppDispatch();
   // An ended session can mean a restored backup, which lacks records that had synced.
   const hasSession = useAppSelector(state => state.session.token !== null);
-  const { data: records = [], error, isLoading } = useListUnsyncedRecordsQuery();
+  const { data: records = [], error, isLoading } = useListUnsyncedChangesQuery();
   const unsentRecords = records.filter(isUnsent);
   const hasUnsentRecords = unsentRecords.length > 0;
 

@@ -9,7 +9,7 @@ import { StackScreen } from '../components/StackScreen';
 import { getRecordKey, isUnsent } from '../domain/syncedRecords';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppSelector } from '../state/hooks';
-import { useListUnsyncedRecordsQuery } from '../state/syncEndpoints';
+import { useListUnsyncedChangesQuery } from '../state/syncEndpoints';
 import { useSyncRefresh } from '../state/useSyncRefresh';
 import { UnsyncedRecordRow } from './UnsyncedRecordRow';
 import { useSyncSummary } from './useSyncSummary';
@@ -18,7 +18,7 @@ const SECTION_STATES = ['rejected', 'conflict', 'pending'] as const;
 
 export function SyncStatusScreen(): ReactElement {
   const { t } = useTranslation('sync');
-  const { data: records = [], error, isSuccess, refetch } = useListUnsyncedRecordsQuery();
+  const { data: records = [], error, isSuccess, refetch } = useListUnsyncedChangesQuery();
   const isOnline = useAppSelector(state => state.sync.isOnline);
   const { isRefreshing, onRefresh } = useSyncRefresh();
   const summary = useSyncSummary(records.filter(isUnsent).length);

@@ -27,24 +27,18 @@ const contactEndpoints = localApi.injectEndpoints({
       providesTags: base64 => (base64 ? [] : ['photos']),
     }),
     createContact: build.mutation<void, ContactEdit>({
-      queryFn: writeDatabase(['contacts', 'photos'], (transaction, edit, { now }) =>
-        createContact(transaction, edit, now),
-      ),
+      queryFn: writeDatabase(['contacts', 'photos'], createContact),
     }),
     editContact: build.mutation<void, ContactEdit>({
-      queryFn: writeDatabase(['contacts', 'photos'], (transaction, edit, { now }) =>
-        editContact(transaction, edit, now),
-      ),
+      queryFn: writeDatabase(['contacts', 'photos'], editContact),
     }),
     updateContact: build.mutation<void, { id: string; changes: Partial<ContactFields> }>({
-      queryFn: writeDatabase(['contacts'], (transaction, { id, changes }, { now }) =>
+      queryFn: writeDatabase(['contacts'], (transaction, { id, changes }, now) =>
         updateContact(transaction, id, changes, now),
       ),
     }),
     deleteContact: build.mutation<void, string>({
-      queryFn: writeDatabase(['contacts', 'visits', 'photos'], (transaction, id, { now }) =>
-        deleteContact(transaction, id, now),
-      ),
+      queryFn: writeDatabase(['contacts', 'visits', 'photos'], deleteContact),
     }),
   }),
 });

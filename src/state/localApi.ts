@@ -13,11 +13,6 @@ const TABLE_TAGS = [...CHANGE_TYPES, 'timer'] as const;
 
 export type TableTag = (typeof TABLE_TAGS)[number];
 
-export interface WriteContext {
-  now: Date;
-  profile: Profile;
-}
-
 export const localApi = createApi({
   reducerPath: 'localApi',
   baseQuery: fakeBaseQuery<Failure>(),
@@ -39,15 +34,18 @@ export function readDatabase<Result, Argument>(
 /** Runs `write` in one transaction, refreshes the queries on `tables`, and syncs their records. */
 export function writeDatabase<Result, Argument>(
   tables: TableTag[],
-  write: (transaction: Transaction, argument: Argument, context: WriteContext) => Promise<Result>,
+  write: (
+    transaction: Transaction,
+    argument: Argument,
+    now: Date,
+    profile: Profile,
+  ) => Promise<Result>,
 ): QueryFunction<Result, Argument> {
   return createQueryFunction(argument => async (dispatch, getState, context) => {
-    const writeContext = {
-      now: context.services.clock.getNow(),
-      profile: selectProfile(getState()),
-    };
+    const now = context.services.clock.getNow();
+    const profile = selectProfile(getState());
     const result = await getDatabase(context).runTransaction(transaction =>
-      write(transaction, argument, writeContext),
+      write(transaction, argument, now, profile),
     );
     dispatch(tablesChanged(tables));
     if (RECORD_TYPES.some(type => tables.includes(type))) {

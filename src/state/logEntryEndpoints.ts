@@ -25,14 +25,10 @@ export const logEntryEndpoints = localApi.injectEndpoints({
       providesTags: ['logEntries', 'visits'],
     }),
     saveLogEntry: build.mutation<void, LogEntryInput>({
-      queryFn: writeDatabase(['logEntries'], (transaction, entry, { now }) =>
-        saveLogEntry(transaction, entry, now),
-      ),
+      queryFn: writeDatabase(['logEntries'], saveLogEntry),
     }),
     deleteLogEntry: build.mutation<LogEntry | null, string>({
-      queryFn: writeDatabase(['logEntries'], (transaction, id, { now }) =>
-        deleteLogEntry(transaction, id, now),
-      ),
+      queryFn: writeDatabase(['logEntries'], deleteLogEntry),
     }),
   }),
 });

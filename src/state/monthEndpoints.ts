@@ -25,9 +25,7 @@ export const monthEndpoints = localApi.injectEndpoints({
       providesTags: ['contacts', 'visits'],
     }),
     updateMonthSettings: build.mutation<void, MonthSettingChange[]>({
-      queryFn: writeDatabase(['monthSettings'], (transaction, changes, { now }) =>
-        updateMonthSettings(transaction, changes, now),
-      ),
+      queryFn: writeDatabase(['monthSettings'], updateMonthSettings),
     }),
   }),
 });

@@ -30,13 +30,11 @@ function discardRecord(reference: RecordReference): AppThunk<Promise<void>> {
 }
 
 /** The contact must drop its reference too, or every phone would keep waiting for the photo. */
-const discardPhoto = writeDatabase(['contacts', 'photos'], (transaction, id: string, { now }) =>
-  removeContactPhoto(transaction, id, now),
-);
+const discardPhoto = writeDatabase(['contacts', 'photos'], removeContactPhoto);
 
 export const syncEndpoints = localApi.injectEndpoints({
   endpoints: build => ({
-    listUnsyncedRecords: build.query<Change[], void>({
+    listUnsyncedChanges: build.query<Change[], void>({
       queryFn: readDatabase(listUnsyncedChanges),
       providesTags: CHANGE_TYPES,
     }),
@@ -56,7 +54,7 @@ export const syncEndpoints = localApi.injectEndpoints({
 });
 
 export const {
-  useListUnsyncedRecordsQuery,
+  useListUnsyncedChangesQuery,
   useRetryRecordMutation,
   useDismissConflictMutation,
   useDiscardRecordMutation,

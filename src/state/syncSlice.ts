@@ -46,7 +46,11 @@ export const syncSlice = createSlice({
   },
   extraReducers: builder =>
     builder.addCase(sessionClosed, ({ isOnline }) => ({ ...INITIAL_STATE, isOnline })),
+  selectors: {
+    selectHasSynced: state => state.lastSyncedAt !== null,
+  },
 });
 
 export const { connectivityChanged, cycleStarted, pagePulled, lastSyncedAtChanged, cycleEnded } =
   syncSlice.actions;
+export const { selectHasSynced } = syncSlice.selectors;

@@ -30,14 +30,10 @@ const talkEndpoints = localApi.injectEndpoints({
       providesTags: ['talks'],
     }),
     saveTalk: build.mutation<void, TalkInput>({
-      queryFn: writeDatabase(['talks'], (transaction, input, { now }) =>
-        saveTalk(transaction, input, now),
-      ),
+      queryFn: writeDatabase(['talks'], saveTalk),
     }),
     deleteTalk: build.mutation<void, string>({
-      queryFn: writeDatabase(['talks'], (transaction, id, { now }) =>
-        deleteTalk(transaction, id, now),
-      ),
+      queryFn: writeDatabase(['talks'], deleteTalk),
     }),
   }),
 });

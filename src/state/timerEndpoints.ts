@@ -12,12 +12,12 @@ const timerEndpoints = localApi.injectEndpoints({
       providesTags: ['timer'],
     }),
     startTimer: build.mutation<Timer | null, CalendarDate>({
-      queryFn: writeDatabase(['timer'], (transaction, today, { now }) =>
+      queryFn: writeDatabase(['timer'], (transaction, today, now) =>
         updateTimer(transaction, timer => startTimer(timer, now, today)),
       ),
     }),
     pauseTimer: build.mutation<Timer | null, void>({
-      queryFn: writeDatabase(['timer'], (transaction, _argument, { now }) =>
+      queryFn: writeDatabase(['timer'], (transaction, _argument, now) =>
         updateTimer(transaction, timer => timer && pauseTimer(timer, now)),
       ),
     }),
@@ -26,7 +26,7 @@ const timerEndpoints = localApi.injectEndpoints({
     }),
     // One transaction, so that the time is never both in the log and on the timer, or in neither.
     saveTimerEntry: build.mutation<void, LogEntryInput>({
-      queryFn: writeDatabase(['logEntries', 'timer'], async (transaction, entry, { now }) => {
+      queryFn: writeDatabase(['logEntries', 'timer'], async (transaction, entry, now) => {
         await saveLogEntry(transaction, entry, now);
         await updateTimer(
           transaction,

@@ -18,24 +18,16 @@ const visitEndpoints = localApi.injectEndpoints({
       providesTags: ['contacts', 'visits'],
     }),
     addVisit: build.mutation<void, NewVisit>({
-      queryFn: writeDatabase(['contacts', 'visits'], (transaction, visit, { now }) =>
-        addVisit(transaction, visit, now),
-      ),
+      queryFn: writeDatabase(['contacts', 'visits'], addVisit),
     }),
     editVisit: build.mutation<void, VisitEdit>({
-      queryFn: writeDatabase(['contacts', 'visits'], (transaction, edit, { now }) =>
-        editVisit(transaction, edit, now),
-      ),
+      queryFn: writeDatabase(['contacts', 'visits'], editVisit),
     }),
     deleteVisit: build.mutation<Visit, string>({
-      queryFn: writeDatabase(['visits'], (transaction, id, { now }) =>
-        deleteVisit(transaction, id, now),
-      ),
+      queryFn: writeDatabase(['visits'], deleteVisit),
     }),
     restoreVisit: build.mutation<void, Visit>({
-      queryFn: writeDatabase(['visits'], (transaction, visit, { now }) =>
-        restoreVisit(transaction, visit, now),
-      ),
+      queryFn: writeDatabase(['visits'], restoreVisit),
     }),
   }),
 });

@@ -3,6 +3,7 @@ import { getDatabase } from '../state/AppContext';
 import { addLocalDataListener } from '../state/localDataListener';
 import { selectSessionStatus } from '../state/sessionSlice';
 import type { AppThunk } from '../state/store';
+import { selectHasSynced } from '../state/syncSlice';
 import { readWidgetContent } from './widgetContent';
 
 /** Redraws the widget after each change that the running app makes or pulls. */
@@ -11,7 +12,7 @@ export function startWidgetUpdates(): AppThunk<Unsubscribe> {
     dispatch(
       addLocalDataListener({
         tables: ['logEntries', 'reports', 'monthSettings'],
-        selectors: [state => state.sync.lastSyncedAt !== null],
+        selectors: [selectHasSynced],
         effect: () => dispatch(updateWidget()),
       }),
     );
