@@ -8,7 +8,7 @@ import { ListRow } from '../components/ListRow';
 import { useSyncStateBadge } from '../components/useSyncStateBadge';
 import { getDayOfMonth } from '../domain/calendar';
 import type { LogEntry, Stored } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalize, joinDetails, useFormatters } from '../i18n/formatters';
 import { getToneColorName, SPACING } from '../theme';
 
 const DATE_COLUMN_WIDTH = 34;
@@ -31,7 +31,7 @@ export const EntryRow = memo(function EntryRowContent({
   const { date, minutes, returnVisits, note, isCredit } = entry;
   const returnVisitText = t('entries.returnVisitCount', { count: returnVisits });
   const title = minutes > 0 ? formatDuration(minutes) : returnVisitText;
-  const details = [minutes > 0 && returnVisits > 0 && returnVisitText, note].filter(Boolean);
+  const details = [minutes > 0 && returnVisits > 0 && returnVisitText, note];
   const accessibleParts = [
     formatDate(date, 'weekdayDay'),
     title,
@@ -44,7 +44,7 @@ export const EntryRow = memo(function EntryRowContent({
     <ListRow
       aria-label={accessibleParts.filter(Boolean).join(', ')}
       title={title}
-      subtitle={details.join(' · ')}
+      subtitle={joinDetails(details)}
       numberOfLines={onEdit && MAX_LINE_COUNT}
       hasChevron={Boolean(onEdit)}
       onPress={onEdit && (() => onEdit(entry))}

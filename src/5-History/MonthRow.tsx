@@ -6,7 +6,7 @@ import { ReportStateBadge } from '../components/ReportStateBadge';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import { getCountedFigures } from '../domain/history';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalize, joinDetails, useFormatters } from '../i18n/formatters';
 import { logEntryEndpoints } from '../state/logEntryEndpoints';
 import { getParticipationKey } from './getParticipationKey';
 
@@ -31,7 +31,7 @@ export const MonthRow = memo(function MonthRowContent({
   return (
     <ListRow
       title={capitalize(formatMonth(month))}
-      subtitle={figures.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(figures)}
       trailing={<ReportStateBadge summary={summary} />}
       onPressIn={() => prefetchEntries(month)}
       onPress={() => navigation.navigate('MonthDetail', { month })}

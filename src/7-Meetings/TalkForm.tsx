@@ -11,7 +11,7 @@ import { useDiscardGuard } from '../components/form/useDiscardGuard';
 import { showSuccessToast } from '../components/toast';
 import { addDays } from '../domain/calendar';
 import { MAX_DATE, MAX_LABEL_LENGTH, MIN_DATE } from '../domain/limits';
-import { isSkippedTime } from '../domain/talks';
+import { isSkippedTime } from '../domain/localTime';
 import { useFormatters } from '../i18n/formatters';
 import { useNow, useProfile } from '../state/hooks';
 import { useSaveTalkMutation, type TalkFormData } from '../state/talkEndpoints';

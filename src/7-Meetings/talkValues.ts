@@ -1,11 +1,6 @@
 import { getLocalDate } from '../domain/calendar';
-import {
-  suggestTalkStart,
-  toInstant,
-  toLocalDateTime,
-  type LocalDateTime,
-  type TalkInput,
-} from '../domain/talks';
+import { toInstant, toLocalDateTime, type LocalDateTime } from '../domain/localTime';
+import { suggestTalkStart, type TalkInput } from '../domain/talks';
 import type { TalkFormData } from '../state/talkEndpoints';
 
 /** The fields of the talk form. `date` and `time` are in the congregation's time zone. */

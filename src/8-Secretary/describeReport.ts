@@ -1,10 +1,6 @@
 import type { Schemas } from '../api/schemas';
 import { i18n } from '../i18n';
-import { getFormatters } from '../i18n/formatters';
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
+import { getFormatters, joinDetails } from '../i18n/formatters';
 
 /** "31 h · 12 visits · 1 study", with any comments on a second line. */
 export function describeReport(report: Schemas['ReceivedReport']): string {

@@ -1,10 +1,10 @@
 import type { Change } from '../domain/syncedRecords';
-import { capitalize, type Formatters } from '../i18n/formatters';
+import { capitalize, joinDetails, type Formatters } from '../i18n/formatters';
 
 /** The details by which a member recognizes a record, such as "3 Apr 2026 · 2 h". */
 export function describeRecord(item: Change, formatters: Formatters): string {
   // A deleted record's personal fields are blank.
-  return listDetails(item, formatters).filter(Boolean).join(' · ');
+  return joinDetails(listDetails(item, formatters));
 }
 
 function listDetails(

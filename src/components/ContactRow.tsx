@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween, getYear } from '../domain/calendar';
+import { countDaysBetween, DAYS_PER_WEEK, getYear } from '../domain/calendar';
 import { getScheduleGroup, type ContactSummary } from '../domain/contacts';
 import type { CalendarDate } from '../domain/records';
 import { capitalize, useFormatters, type DateStyle } from '../i18n/formatters';
@@ -62,7 +62,7 @@ function NextVisitLabel({ date, today }: Record<'date' | 'today', CalendarDate>)
 }
 
 function getShortestDateStyle(date: CalendarDate, today: CalendarDate): DateStyle {
-  if (countDaysBetween(today, date) < 7) {
+  if (countDaysBetween(today, date) < DAYS_PER_WEEK) {
     return 'weekdayDayShort';
   }
   return getYear(date) === getYear(today) ? 'dayMonthShort' : 'dayMonthYearShort';

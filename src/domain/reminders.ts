@@ -1,6 +1,6 @@
-import moment from 'moment-timezone';
 import { addDays, addMonths, getMonthOfDate } from './calendar';
 import { getCongregationDate, getDeadlineDate, isReportOpen } from './deadlines';
+import { toInstant } from './localTime';
 import type { CalendarDate, Congregation, Month, Profile } from './records';
 
 export interface ReminderSettings {
@@ -95,5 +95,5 @@ function listVisitReminders({ now, congregation, nextVisitDates }: ReminderInput
 }
 
 function getFireTime(date: CalendarDate, time: string, congregation: Congregation): Date {
-  return moment.tz(`${date}T${time}`, congregation.timezone).toDate();
+  return new Date(toInstant({ date, time }, congregation.timezone));
 }

@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import moment from 'moment-timezone';
 import { useSyncExternalStore } from 'react';
 import { countDaysBetween, getFirstDate } from '../domain/calendar';
+import { getWholeHours, MINUTES_PER_HOUR } from '../domain/duration';
 import type { CalendarDate, Instant, Month } from '../domain/records';
 import { getFirstDayOfWeek } from './firstDayOfWeek';
 import { i18n } from '.';
@@ -77,6 +78,11 @@ export function capitalize(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
+/** Joins the non-empty `details` with a middle dot. */
+export function joinDetails(details: (string | false | 0 | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
 function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return key => {
@@ -101,8 +107,8 @@ function formatDayOffset(t: TFunction, dayOffset: number): string {
 }
 
 function formatDuration(t: TFunction, totalMinutes: number): string {
-  const hours = Math.floor(totalMinutes / 60);
-  const minutes = totalMinutes % 60;
+  const hours = getWholeHours(totalMinutes);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
   if (minutes === 0) {
     return t('units.hours', { hours });
   }

@@ -5,6 +5,7 @@ import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { ErrorState } from '../components/ErrorState';
 import { Screen } from '../components/Screen';
 import { ScreenScroll } from '../components/ScreenScroll';
+import { useAsyncTask } from '../components/useAsyncTask';
 import type { Failure } from '../domain/errors';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppDispatch } from '../state/hooks';
@@ -13,14 +14,8 @@ import { eraseLocalData, restoreSession } from '../state/sessionThunks';
 export function StartupFailureScreen({ failure }: { failure: Failure }): ReactElement {
   const { t } = useTranslation('startup');
   const dispatch = useAppDispatch();
-  const [isRetrying, setIsRetrying] = useState(false);
+  const { runTask, isRunning: isRetrying } = useAsyncTask();
   const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-
-  async function retryStartup(): Promise<void> {
-    setIsRetrying(true);
-    await dispatch(restoreSession());
-    setIsRetrying(false);
-  }
 
   function resetApp(): void {
     setIsConfirmingReset(false);
@@ -35,7 +30,7 @@ export function StartupFailureScreen({ failure }: { failure: Failure }): ReactEl
           icon="lock-closed-outline"
           title={t('title')}
           message={getErrorMessage(failure)}
-          onRetry={retryStartup}
+          onRetry={() => runTask(() => dispatch(restoreSession()))}
           isRetrying={isRetrying}
         />
         <Button

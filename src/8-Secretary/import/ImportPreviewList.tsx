@@ -6,7 +6,7 @@ import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { SectionedList } from '../../components/SectionedList';
-import { joinDetails } from '../describeReport';
+import { joinDetails } from '../../i18n/formatters';
 
 type Row = Schemas['FaultyRow'] | Schemas['MemberRow'] | Schemas['ExistingRow'];
 

@@ -9,12 +9,12 @@ import { StepperField } from '../../components/form/StepperField';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { showSuccessToast } from '../../components/toast';
-import { getCongregationDate, getDeadlineDate, getNextDueMonth } from '../../domain/deadlines';
+import { getDeadlineDate, getNextDueMonth } from '../../domain/deadlines';
 import { getChangedFields } from '../../domain/edits';
 import { MAX_DEADLINE_DAY, MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { Congregation } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
-import { useNow, useProfile } from '../../state/hooks';
+import { useCongregationDate, useProfile } from '../../state/hooks';
 import { useUpdateCongregationMutation } from '../../state/memberEndpoints';
 import { CongregationCodeCard } from './CongregationCodeCard';
 import { TimeZoneField } from './TimeZoneField';
@@ -32,7 +32,7 @@ export function CongregationSettingsScreen(): ReactElement {
   const [updateCongregation, { error: saveError }] = useUpdateCongregationMutation();
 
   const chosenDay = useWatch({ control, name: 'deadlineDay' });
-  const dueMonth = getNextDueMonth(congregation, getCongregationDate(useNow(), congregation));
+  const dueMonth = getNextDueMonth(congregation, useCongregationDate());
   const dueDate = getDeadlineDate(dueMonth, { ...congregation, deadlineDay: chosenDay });
 
   async function saveCongregation(values: CongregationValues): Promise<void> {

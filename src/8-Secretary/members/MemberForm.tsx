@@ -12,10 +12,10 @@ import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { showSuccessToast } from '../../components/toast';
 import { getMonthOfDate } from '../../domain/calendar';
 import { EMAIL_PATTERN, MAX_EMAIL_LENGTH } from '../../domain/credentials';
-import { getCongregationDate, getNextDueMonth } from '../../domain/deadlines';
+import { getNextDueMonth } from '../../domain/deadlines';
 import { MAX_LABEL_LENGTH } from '../../domain/limits';
 import type { AdminMember } from '../../domain/records';
-import { useNow, useProfile } from '../../state/hooks';
+import { useCongregationDate, useProfile } from '../../state/hooks';
 import { useCreateMemberMutation, useUpdateMemberMutation } from '../../state/memberEndpoints';
 import { GroupField } from './GroupField';
 import { RoleFields } from './RoleFields';
@@ -36,7 +36,7 @@ interface MemberFormProps {
 export function MemberForm({ member, groupNames }: MemberFormProps): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const { congregation, member: secretary } = useProfile();
-  const today = getCongregationDate(useNow(), congregation);
+  const today = useCongregationDate();
   const [initialValues] = useState(() =>
     getInitialValues(member, getMonthOfDate(today), getNextDueMonth(congregation, today)),
   );

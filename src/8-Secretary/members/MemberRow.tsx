@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import type { AdminMember } from '../../domain/records';
-import { useFormatters } from '../../i18n/formatters';
+import { joinDetails, useFormatters } from '../../i18n/formatters';
 import { getMemberStatus, MemberBadge } from './MemberBadge';
 
 interface MemberRowProps {
@@ -12,7 +12,10 @@ interface MemberRowProps {
   isSelf: boolean;
 }
 
-export const MemberRow = memo(({ member, isSelf }: MemberRowProps): ReactElement => {
+export const MemberRow = memo(function MemberRowContent({
+  member,
+  isSelf,
+}: MemberRowProps): ReactElement {
   const { t } = useTranslation(['members', 'common']);
   const { formatHours } = useFormatters();
   const navigation = useNavigation();
@@ -26,7 +29,7 @@ export const MemberRow = memo(({ member, isSelf }: MemberRowProps): ReactElement
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(details)}
       numberOfLines={2}
       trailing={status && <MemberBadge status={status} />}
       onPress={() => navigation.navigate('MemberDetail', { memberId: member.id })}

@@ -1,4 +1,5 @@
 import type { Schemas } from '../../api/schemas';
+import { getChangedFields } from '../../domain/edits';
 import type { AdminMember, Month, ReportingRole, Role } from '../../domain/records';
 
 export interface MemberFormValues {
@@ -60,10 +61,7 @@ export function buildUpdateRequest(
   initialValues: MemberFormValues,
 ): Schemas['MemberUpdateRequest'] {
   const fields = buildCreateRequest(values);
-  const initialFields: Record<string, unknown> = buildCreateRequest(initialValues);
-  const changes = Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== initialFields[name]),
-  );
+  const changes = getChangedFields({ initial: buildCreateRequest(initialValues), edited: fields });
   const { reportingRole, monthlyGoalHours } = fields;
   return startsRolePeriod(values, initialValues)
     ? { ...changes, reportingRole, monthlyGoalHours, fromMonth: values.fromMonth }

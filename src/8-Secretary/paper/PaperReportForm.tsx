@@ -16,12 +16,11 @@ import { getCongregationDate } from '../../domain/deadlines';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { CalendarDate, Month } from '../../domain/records';
 import { getReportFigures, type ReportValues } from '../../domain/reports';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
 import type { RouteParams } from '../../navigation/routes';
 import { useEnterReportMutation } from '../../state/adminReportEndpoints';
 import { useCongregationDate, useProfile } from '../../state/hooks';
 import { SPACING } from '../../theme';
-import { joinDetails } from '../describeReport';
 import { ReportDetailFields, type ReportDetails } from './ReportDetailFields';
 import { WithdrawReportButton } from './WithdrawReportButton';
 

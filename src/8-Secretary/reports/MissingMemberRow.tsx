@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/schemas';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { joinDetails } from '../describeReport';
+import { joinDetails } from '../../i18n/formatters';
 
 interface MissingMemberRowProps {
   member: Schemas['MissingMember'];

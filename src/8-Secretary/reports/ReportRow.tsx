@@ -6,8 +6,8 @@ import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { ReportStatusBadge } from '../../components/ReportStatusBadge';
 import type { Month } from '../../domain/records';
-import { capitalize, useFormatters } from '../../i18n/formatters';
-import { describeReport, joinDetails } from '../describeReport';
+import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
+import { describeReport } from '../describeReport';
 
 interface ReportRowProps {
   report: Schemas['ReceivedReport'];

@@ -5,9 +5,8 @@ import type { Schemas } from '../../api/schemas';
 import { AppText } from '../../components/AppText';
 import { estimateMinTextWidth } from '../../components/textMetrics';
 import { REPORTING_ROLES } from '../../domain/roles';
-import { useFormatters } from '../../i18n/formatters';
+import { joinDetails, useFormatters } from '../../i18n/formatters';
 import { createThemedStyles, SPACING } from '../../theme';
-import { joinDetails } from '../describeReport';
 import { isFigureTotalled, sumFigure, type RoleFigure } from './figures';
 import { describeFigure } from './formatTotalsText';
 

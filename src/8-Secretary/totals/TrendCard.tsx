@@ -5,10 +5,9 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { MonthBarChart } from '../../components/MonthBarChart';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Statistic, StatisticRow } from '../../components/Statistic';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
 import { useGetReportTrendQuery, type ReportFilter } from '../../state/adminReportEndpoints';
 import { QueryStatus } from '../QueryStatus';
-import { joinDetails } from '../describeReport';
 import { ROLE_FIGURES, sumFigure, type Figure } from './figures';
 
 const FIGURES: Figure[] = [...ROLE_FIGURES, 'activeMemberCount'];

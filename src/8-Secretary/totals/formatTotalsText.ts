@@ -1,8 +1,7 @@
 import type { Schemas } from '../../api/schemas';
 import { REPORTING_ROLES } from '../../domain/roles';
 import { i18n } from '../../i18n';
-import { capitalize, getFormatters } from '../../i18n/formatters';
-import { joinDetails } from '../describeReport';
+import { capitalize, getFormatters, joinDetails } from '../../i18n/formatters';
 import { isFigureTotalled, ROLE_FIGURES, type Figure } from './figures';
 
 /** "Hours: 461" */
