@@ -2,12 +2,12 @@ import { Buffer } from 'buffer';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 import { ApiError, convertAxiosError } from './ApiError';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** An axios instance whose requests reject only with `AppError`. */
 export type ApiClient = AxiosInstance;
 
-export interface ApiSession {
+interface ApiSession {
   token: string;
   onRefusal?(error: ApiError): void;
 }

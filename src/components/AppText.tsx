@@ -13,7 +13,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.6,
 };
 
-export interface AppTextProps extends TextProps {
+interface AppTextProps extends TextProps {
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;

@@ -5,7 +5,7 @@ import { Chip } from './Chip';
 import { ChipRow } from './ChipRow';
 import type { Option, OptionValue } from './options';
 
-export interface ChoiceChipsProps<Value extends OptionValue> {
+interface ChoiceChipsProps<Value extends OptionValue> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];

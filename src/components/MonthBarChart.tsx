@@ -10,7 +10,7 @@ import { AppText } from './AppText';
 const CANVAS_HEIGHT = 118;
 const BAR_GAP = 7;
 
-export interface MonthBar {
+interface MonthBar {
   month: Month;
   value: number;
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { ReportFigures } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';
 
-export interface ReportFigureLine {
+interface ReportFigureLine {
   label: string;
   value: string;
 }

@@ -14,7 +14,7 @@ export const CONTACT_FILTERS = ['all', 'due', ...CONTACT_STATUSES] as const;
 export const SCHEDULE_GROUPS = ['due', 'upcoming', 'unscheduled'] as const;
 
 export type ContactFilter = (typeof CONTACT_FILTERS)[number];
-export type ScheduleGroup = (typeof SCHEDULE_GROUPS)[number];
+type ScheduleGroup = (typeof SCHEDULE_GROUPS)[number];
 
 export type ContactFields = Omit<Contact, 'id' | 'updatedAt' | 'deleted'>;
 export type VisitFields = Pick<Visit, 'date' | 'topic' | 'note'>;

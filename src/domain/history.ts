@@ -2,7 +2,7 @@ import { addMonths, getMonthOfDate, MONTHS_PER_YEAR } from './calendar';
 import { summarizeMonths, type MonthSummary, type SummaryInput } from './monthSummary';
 import { getReportPrefill } from './reports';
 
-export interface CountedFigures {
+interface CountedFigures {
   /** Null for a month with neither a report nor activity. */
   participated: boolean | null;
   returnVisits: number;

@@ -4,7 +4,6 @@ import type { CalendarDate } from './records';
 // The server refuses input past these limits, so forms and sync enforce them first.
 
 export const MAX_REQUEST_BYTES = 2_000_000;
-export const MAX_PHOTO_BYTES = 10_000_000;
 export const MAX_PHOTO_DIMENSION = 1280;
 export const MAX_RECORDS_PER_PUSH = 500;
 

@@ -44,7 +44,7 @@ export function getServiceYear(month: Month): number {
   return getMonthNumber(month) >= SEPTEMBER ? getYear(month) : getYear(month) - 1;
 }
 
-export function getServiceYearRange(startYear: number): MonthRange {
+function getServiceYearRange(startYear: number): MonthRange {
   const firstMonth = createMonth(startYear, SEPTEMBER);
   return { firstMonth, lastMonth: addMonths(firstMonth, MONTHS_PER_YEAR - 1) };
 }

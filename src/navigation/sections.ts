@@ -7,7 +7,7 @@ import {
 /** The screens of the bottom bar, in order. */
 export const SECTION_NAMES = ['Home', 'History', 'ReturnVisits', 'Meetings', 'Secretary'] as const;
 
-export type SectionName = (typeof SECTION_NAMES)[number];
+type SectionName = (typeof SECTION_NAMES)[number];
 
 export function isSectionName(routeName: string): routeName is SectionName {
   return SECTION_NAMES.some(name => name === routeName);

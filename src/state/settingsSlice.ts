@@ -7,7 +7,7 @@ import type { AppThunk } from './store';
 
 export type Appearance = 'dark' | 'light' | 'system';
 
-export interface Settings extends ReminderSettings {
+interface Settings extends ReminderSettings {
   /** Null follows the phone's language. */
   language: Language | null;
   /** The language that this phone last sent to the server. */

@@ -2,7 +2,7 @@ import type { Schemas } from '../../src/api/schemas';
 import { getRecordKey, RECORD_TYPES, type RecordType } from '../../src/domain/syncedRecords';
 
 export type RecordLists = Pick<Schemas['PullResponse'], RecordType>;
-export type ServerRecord<Type extends RecordType> = RecordLists[Type][number];
+type ServerRecord<Type extends RecordType> = RecordLists[Type][number];
 
 interface Change {
   type: RecordType;

@@ -4,15 +4,11 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { addMonths } from '../../domain/calendar';
-import type { AdminMember } from '../../domain/records';
+import type { RolePeriod } from '../../domain/records';
 import { useFormatters } from '../../i18n/formatters';
 
 /** Lists the periods, latest first, if the role or goal has ever changed. */
-export function RoleHistory({
-  periods,
-}: {
-  periods: AdminMember['roleHistory'];
-}): ReactElement | null {
+export function RoleHistory({ periods }: { periods: RolePeriod[] }): ReactElement | null {
   const { t } = useTranslation(['members', 'common']);
   const { formatHours, formatMonth } = useFormatters();
   const [, secondPeriod] = periods;

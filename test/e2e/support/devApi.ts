@@ -6,7 +6,7 @@ import { API_URL } from './environment';
 
 export const api = axios.create({ baseURL: API_URL, adapter: 'fetch' });
 
-export interface MemberSeed {
+interface MemberSeed {
   displayName: string;
   /** Null creates an account that is no member. */
   role: Role | null;

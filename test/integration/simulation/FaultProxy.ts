@@ -12,7 +12,7 @@ interface RecordedRequest {
 }
 
 /** Calls `forward` any number of times. Resolving no response drops the connection. */
-export type RequestFault = (forward: () => Promise<Response>) => Promise<Response | void>;
+type RequestFault = (forward: () => Promise<Response>) => Promise<Response | void>;
 
 /** The network between one simulated phone and the real server. */
 export class FaultProxy {
