@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { FailureNotice } from '../components/FailureNotice';
 import { ListGroup } from '../components/ListGroup';
+import { SheetRows } from '../components/SheetRows';
 import { FormSheet } from '../components/form/FormSheet';
 import { StepperField } from '../components/form/StepperField';
 import { showSuccessToast } from '../components/toast';
@@ -14,7 +14,6 @@ import type { MonthSummary } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { useUpdateMonthSettingsMutation } from '../state/monthEndpoints';
-import { SPACING } from '../theme';
 
 type HoursByMonth = Record<Month, number | null>;
 
@@ -58,7 +57,7 @@ export function PriorHoursSheet({ months, onClose }: PriorHoursSheetProps): Reac
       }
     >
       <AppText color="textMuted">{t('priorHours.explanation')}</AppText>
-      <View style={styles.fields}>
+      <SheetRows>
         <ListGroup>
           {months.map(({ month }) => (
             <StepperField
@@ -70,12 +69,7 @@ export function PriorHoursSheet({ months, onClose }: PriorHoursSheetProps): Reac
             />
           ))}
         </ListGroup>
-      </View>
+      </SheetRows>
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // The rows bring their own padding.
-  fields: { marginHorizontal: -SPACING.lg },
-});

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../components/BottomSheet';
 import { Button } from '../components/Button';
 import { ListGroup } from '../components/ListGroup';
+import { SheetRows } from '../components/SheetRows';
 import type { CalendarDate, LogEntry, Stored } from '../domain/records';
 import { capitalize, useFormatters } from '../i18n/formatters';
-import { SPACING } from '../theme';
 import { EntryRow } from './EntryRow';
 
 interface DayEntriesSheetProps {
@@ -41,18 +40,13 @@ export function DayEntriesSheet({
         />
       }
     >
-      <View style={styles.rows}>
+      <SheetRows>
         <ListGroup>
           {entries.map(entry => (
             <EntryRow key={entry.id} entry={entry} onEdit={onEdit} />
           ))}
         </ListGroup>
-      </View>
+      </SheetRows>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({
-  // Rows have their own padding.
-  rows: { marginHorizontal: -SPACING.lg },
-});

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../components/BottomSheet';
 import { IconButton } from '../components/IconButton';
 import { ListGroup } from '../components/ListGroup';
 import { ListRow } from '../components/ListRow';
-import { SPACING } from '../theme';
+import { SheetRows } from '../components/SheetRows';
 import { RecordsExport } from './records/RecordsExport';
 
 export function MembersMenu(): ReactElement {
@@ -39,7 +38,7 @@ export function MembersMenu(): ReactElement {
         {page === 'export' ? (
           <RecordsExport onDone={closeMenu} />
         ) : (
-          <View style={styles.commands}>
+          <SheetRows>
             <ListGroup>
               <ListRow icon="download-outline" title={t('import.title')} onPress={openImport} />
               <ListRow
@@ -48,13 +47,9 @@ export function MembersMenu(): ReactElement {
                 onPress={() => setPage('export')}
               />
             </ListGroup>
-          </View>
+          </SheetRows>
         )}
       </BottomSheet>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  commands: { marginHorizontal: -SPACING.lg },
-});

@@ -7,14 +7,14 @@ import { PersonHeading } from '../components/PersonHeading';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionHeader } from '../components/SectionHeader';
 import { StackScreen } from '../components/StackScreen';
-import { useFormatters } from '../i18n/formatters';
+import { useMemberRows } from '../components/useMemberRows';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfile } from '../state/hooks';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
-  const { formatHours } = useFormatters();
   const { member, congregation } = useProfile();
+  const memberRows = useMemberRows(member);
   return (
     <StackScreen title={t('account.title')}>
       <ScreenScroll>
@@ -35,32 +35,7 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>): ReactElem
             title={congregation.name}
             subtitle={t('account.congregationCode', { code: congregation.code })}
           />
-          <ListRow
-            icon="person-outline"
-            title={t('common:labels.role')}
-            value={t(`common:roles.${member.role}`)}
-          />
-          {member.role !== member.reportingRole && (
-            <ListRow
-              icon="document-text-outline"
-              title={t('common:labels.reportingRole')}
-              value={t(`common:roles.${member.reportingRole}`)}
-            />
-          )}
-          {member.monthlyGoalHours ? (
-            <ListRow
-              icon="flag-outline"
-              title={t('common:labels.goal')}
-              value={formatHours(member.monthlyGoalHours)}
-            />
-          ) : null}
-          {member.groupName !== null && (
-            <ListRow
-              icon="people-outline"
-              title={t('common:labels.group')}
-              value={member.groupName}
-            />
-          )}
+          {memberRows}
         </ListGroup>
         <AppText variant="secondary" color="textMuted" isCentered>
           {t('account.hint')}

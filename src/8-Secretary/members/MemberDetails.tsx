@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PersonHeading } from '../../components/PersonHeading';
+import { useMemberRows } from '../../components/useMemberRows';
 import type { AdminMember } from '../../domain/records';
 import { capitalize, useFormatters } from '../../i18n/formatters';
 import { useProfile } from '../../state/hooks';
@@ -14,10 +15,11 @@ import { RoleHistory } from './RoleHistory';
 
 export function MemberDetails({ member }: { member: AdminMember }): ReactElement {
   const { t } = useTranslation(['members', 'common']);
-  const { formatHours, formatMonth } = useFormatters();
+  const { formatMonth } = useFormatters();
   const navigation = useNavigation();
   const isSelf = useProfile().member.id === member.id;
   const status = getMemberStatus(member, isSelf);
+  const memberRows = useMemberRows(member);
 
   return (
     <>
@@ -28,32 +30,7 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
       />
       <AccessBanner member={member} />
       <ListGroup>
-        <ListRow
-          icon="person-outline"
-          title={t('common:labels.role')}
-          value={t(`common:roles.${member.role}`)}
-        />
-        {member.role === 'secretary' && (
-          <ListRow
-            icon="document-text-outline"
-            title={t('common:labels.reportingRole')}
-            value={t(`common:roles.${member.reportingRole}`)}
-          />
-        )}
-        {member.monthlyGoalHours ? (
-          <ListRow
-            icon="flag-outline"
-            title={t('common:labels.goal')}
-            value={formatHours(member.monthlyGoalHours)}
-          />
-        ) : null}
-        {member.groupName !== null && (
-          <ListRow
-            icon="people-outline"
-            title={t('common:labels.group')}
-            value={member.groupName}
-          />
-        )}
+        {memberRows}
         <ListRow
           icon="calendar-outline"
           title={t('fields.firstReportMonth')}

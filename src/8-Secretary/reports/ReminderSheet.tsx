@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Schemas } from '../../api/schemas';
 import { AppText } from '../../components/AppText';
 import { BottomSheet } from '../../components/BottomSheet';
 import { Button } from '../../components/Button';
 import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { SheetRows } from '../../components/SheetRows';
 import { Skeleton } from '../../components/Skeleton';
 import { useFormatters } from '../../i18n/formatters';
-import { SPACING } from '../../theme';
 
 const UNREACHABLE_REASONS: Schemas['UnreachableReason'][] = ['mail_failed', 'no_email'];
 
@@ -28,9 +27,9 @@ export function ReminderSheet({ result, onClose }: ReminderSheetProps): ReactEle
         title={t('remind.sending')}
         onClose={onClose}
       >
-        <View style={styles.outcomes}>
+        <SheetRows>
           <Skeleton rowCount={2} />
-        </View>
+        </SheetRows>
       </BottomSheet>
     );
   }
@@ -46,7 +45,7 @@ export function ReminderSheet({ result, onClose }: ReminderSheetProps): ReactEle
       footer={<Button label={t('common:actions.done')} onPress={onClose} />}
     >
       <AppText color="textMuted">{t('remind.message')}</AppText>
-      <View style={styles.outcomes}>
+      <SheetRows>
         {UNREACHABLE_REASONS.map(reason => (
           <OutcomeRow
             key={reason}
@@ -67,7 +66,7 @@ export function ReminderSheet({ result, onClose }: ReminderSheetProps): ReactEle
           title={t('remind.alreadyReminded')}
           members={result.alreadyRemindedMembers}
         />
-      </View>
+      </SheetRows>
     </BottomSheet>
   );
 }
@@ -80,8 +79,3 @@ function OutcomeRow({
   const names = members.map(member => member.displayName);
   return names.length > 0 ? <ListRow {...rowProps} subtitle={formatList(names)} /> : null;
 }
-
-const styles = StyleSheet.create({
-  // Cancels the rows' own padding, since the sheet already has one.
-  outcomes: { marginHorizontal: -SPACING.lg },
-});
