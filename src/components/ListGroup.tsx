@@ -35,7 +35,16 @@ export function ListGroup({ children }: { children: ReactNode }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  cell: { overflow: 'hidden', backgroundColor: colors.surface },
-  first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
-  last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  cell: { backgroundColor: colors.surface },
+  // Clipping is costly, and only rounded corners need it.
+  first: {
+    overflow: 'hidden',
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  last: {
+    overflow: 'hidden',
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
 }));
