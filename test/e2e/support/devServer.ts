@@ -1,5 +1,6 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { API_PORT, API_URL } from './environment';
 
@@ -7,7 +8,13 @@ import { API_PORT, API_URL } from './environment';
 export async function startDevServer(databaseUrl: string): Promise<ChildProcess> {
   const serverProcess = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev'], {
     env: { ...process.env, PORT: API_PORT, DATABASE_URL: databaseUrl },
-    stdio: ['ignore', 'ignore', 'inherit'],
+    stdio: ['ignore', 'ignore', 'pipe'],
+  });
+  createInterface(serverProcess.stderr).on('line', line => {
+    // Uvicorn logs every socket, which would interrupt the caller's own output.
+    if (!line.startsWith('INFO:')) {
+      console.error(line);
+    }
   });
   while (!(await isServerHealthy())) {
     if (serverProcess.exitCode !== null) {
