@@ -17,6 +17,7 @@ const BOTTOM_OFFSET = 80;
 
 function ToastCard({
   type,
+  position,
   text1,
   isVisible,
   hide,
@@ -24,12 +25,21 @@ function ToastCard({
 }: ToastConfigParams<ToastProps>): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
+  // The library reads `bottomOffset` once, but the screen can change under a visible toast.
+  const clearance = useToastClearance();
   // The library only makes a hidden toast transparent, where screen readers would still find it.
   if (!isVisible) {
     return null;
   }
   return (
-    <View role="status" style={[styles.card, !onUndo && styles.nonInteractive]}>
+    <View
+      role="status"
+      style={[
+        styles.card,
+        position === 'bottom' && { marginBottom: clearance },
+        !onUndo && styles.nonInteractive,
+      ]}
+    >
       {type === 'error' ? (
         <Icon name="alert-circle" color="danger" />
       ) : (
@@ -62,14 +72,13 @@ const TOAST_CONFIG: ToastConfig = {
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }): ReactElement {
   const insets = useSafeAreaInsets();
   const isReducedMotion = useReducedMotion();
-  const clearance = useToastClearance();
   useEffect(() => moveToastToTopHost, []);
   return (
     <Toast
       config={TOAST_CONFIG}
       position={position}
       topOffset={insets.top + SPACING.md}
-      bottomOffset={insets.bottom + BOTTOM_OFFSET + clearance}
+      bottomOffset={insets.bottom + BOTTOM_OFFSET}
       keyboardOffset={BOTTOM_OFFSET}
       animationConfig={{ type: 'timing', duration: isReducedMotion ? 0 : ANIMATION_DURATION_MS }}
     />

@@ -76,3 +76,14 @@ test("a deleted talk leaves a publisher's open list", async ({ openPhone }) => {
 
   await expect(getVisibleText(publisherPhone, 'No talks planned yet')).toBeVisible();
 });
+
+test('the toast after saving a talk stays above the add button', async ({ openPhone }) => {
+  const { secretary } = await createCongregationWithTalk();
+  const phone = await openPhone(secretary, { reducedMotion: 'reduce' });
+
+  await addTalk(phone, 'Honesty at work');
+
+  const toast = await phone.getByRole('status').boundingBox();
+  const addButton = await phone.getByRole('button', { name: 'Add a talk' }).boundingBox();
+  expect(toast!.y + toast!.height).toBeLessThan(addButton!.y);
+});
