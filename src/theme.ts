@@ -16,8 +16,11 @@ const darkColors = {
   accentSurface: '#12303B',
   accentMuted: '#3A6C7F',
   success: '#6FD19A',
+  successSurface: '#1F3028',
   warning: '#F2B84B',
+  warningSurface: '#352C1B',
   danger: '#FF8A80',
+  dangerSurface: '#3A2325',
   backdrop: '#000000A6',
 };
 
@@ -43,8 +46,11 @@ const lightColors: Theme['colors'] = {
   accentSurface: '#DDF0F8',
   accentMuted: '#90B8CA',
   success: '#1B6E42',
+  successSurface: '#DCF1E3',
   warning: '#855400',
+  warningSurface: '#FCEBC7',
   danger: '#B12020',
+  dangerSurface: '#FCE2DF',
   backdrop: '#1B1A1980',
 };
 
@@ -60,9 +66,8 @@ export function getToneColorName(tone: Tone): ColorName {
   return tone === 'neutral' ? 'textMuted' : tone;
 }
 
-/** The tone's colour at 13% opacity, on which text in that colour keeps a contrast of 4.5. */
 export function getToneBackground(theme: Theme, tone: Tone): string {
-  return `${theme.colors[getToneColorName(tone)]}22`;
+  return theme.colors[tone === 'neutral' ? 'surfaceRaised' : (`${tone}Surface` as const)];
 }
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

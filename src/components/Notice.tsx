@@ -41,8 +41,7 @@ export function Notice({
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
   const color = getToneColorName(tone);
-  const backgroundColor =
-    tone === 'accent' ? theme.colors.accentSurface : getToneBackground(theme, tone);
+  const backgroundColor = getToneBackground(theme, tone);
   const isAlert = tone === 'danger';
 
   useEffect(() => {
