@@ -18,7 +18,8 @@ export function ReportPrompt({ summary }: { summary: MonthSummary }): ReactEleme
   const navigation = useNavigation();
   const daysLeftText = useDaysLeftText(summary.daysLeft);
   const month = formatMonth(summary.month);
-  const date = formatDate(summary.deadlineDate, 'dayMonthShort');
+  // No-break spaces keep the day and the month on one line.
+  const date = formatDate(summary.deadlineDate, 'dayMonthShort').replace(/ /g, '\u00a0');
   const deadlineText =
     summary.daysLeft < 0 ? t('report.wasDue', { date }) : t('report.due', { date });
 

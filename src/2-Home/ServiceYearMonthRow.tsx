@@ -59,7 +59,7 @@ export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }):
             <ProgressBar
               label={title}
               ratio={getGoalRatio(creditedMinutes, goalHours)}
-              color={isGoalReached ? 'success' : 'accent'}
+              color={month === currentMonth ? 'accent' : 'accentMuted'}
             />
           </View>
         )

@@ -119,11 +119,9 @@ function ConflictDetails({ item }: RecordProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  // The left padding aligns the details with the row's title.
   details: {
     gap: SPACING.md,
-    paddingLeft: 50,
-    paddingRight: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.lg,
   },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.xl },

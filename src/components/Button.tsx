@@ -1,5 +1,11 @@
 import { useRef, type ReactElement } from 'react';
-import { ActivityIndicator, Pressable, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  ActivityIndicator,
+  Pressable,
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {
   CONTROL_HEIGHT,
   createThemedStyles,
@@ -11,6 +17,7 @@ import {
 } from '../theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { LARGE_FONT_SCALE } from './textMetrics';
 
 /** A labelled command that a component shows as a button. */
 export interface Action {
@@ -47,6 +54,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const contentColor = variant === 'raised' ? 'onPrimary' : color;
   // A second tap can arrive before the render that sets `isBusy`.
   const isPressPending = useRef(false);
@@ -83,7 +91,9 @@ export function Button({
       ]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[contentColor]} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={contentColor} />}
+      {icon && !isBusy && fontScale < LARGE_FONT_SCALE && (
+        <Icon name={icon} size={20} color={contentColor} />
+      )}
       <AppText
         variant={isCompact ? 'action' : 'button'}
         color={contentColor}

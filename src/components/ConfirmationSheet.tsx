@@ -76,9 +76,10 @@ export function useConfirmationSheet({
     ),
     children: (
       <>
+        {/* First, because with large text the end of the sheet is out of view. */}
+        <FailureNotice failure={failure} />
         {Boolean(message) && <AppText color="textMuted">{message}</AppText>}
         {children}
-        <FailureNotice failure={failure} />
       </>
     ),
   };

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SPACING } from '../theme';
 import { AppText } from './AppText';
 import { Button, type Action } from './Button';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
+
+const MAX_MESSAGE_WIDTH = 288;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -22,6 +24,7 @@ export function EmptyState({
   action,
   actionVariant,
 }: EmptyStateProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.container}>
       <Illustration icon={icon} />
@@ -29,7 +32,11 @@ export function EmptyState({
         {title}
       </AppText>
       {Boolean(message) && (
-        <AppText color="textMuted" isCentered style={styles.message}>
+        <AppText
+          color="textMuted"
+          isCentered
+          style={[styles.message, { maxWidth: MAX_MESSAGE_WIDTH * fontScale }]}
+        >
           {message}
         </AppText>
       )}
@@ -47,6 +54,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xl,
   },
   title: { marginTop: SPACING.md },
-  message: { maxWidth: 288 },
+  message: { width: '100%' },
   action: { minWidth: 230, marginTop: SPACING.md },
 });

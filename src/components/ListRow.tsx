@@ -7,6 +7,9 @@ import { estimateMinTextWidth, LARGE_FONT_SCALE } from './textMetrics';
 
 // With less room than this for the title, the trailing content wraps below it.
 const MIN_TEXT_WIDTH = 84;
+const MIN_LARGE_TEXT_WIDTH = 110;
+// A wider word may break, so that a very long name does not push an icon onto its own line.
+const MAX_WORD_WIDTH = 150;
 
 export interface ListRowProps extends Pick<
   AccessibilityProps,
@@ -55,12 +58,16 @@ export function ListRow({
 }: ListRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const minTextWidth = Math.max(MIN_TEXT_WIDTH, estimateMinTextWidth(title, 'bodyStrong'));
+  const isLargeText = fontScale >= LARGE_FONT_SCALE;
+  const minTextWidth = Math.max(
+    isLargeText ? MIN_LARGE_TEXT_WIDTH : MIN_TEXT_WIDTH,
+    Math.min(estimateMinTextWidth(title, 'bodyStrong'), MAX_WORD_WIDTH),
+  );
   const lineCount = numberOfLines && Math.ceil(numberOfLines * fontScale);
 
   const content = (
     <>
-      {icon && fontScale < LARGE_FONT_SCALE && <Icon name={icon} color={iconColor} />}
+      {icon && !isLargeText && <Icon name={icon} color={iconColor} />}
       {leading}
       <View style={styles.body}>
         <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>

@@ -24,11 +24,12 @@ const styles = StyleSheet.create({
   // The margins move the header closer to its own section than to the previous one.
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
     marginTop: SPACING.xs,
     marginBottom: -SPACING.xs,
   },
-  title: { flex: 1 },
-  action: { maxWidth: '50%', marginVertical: -10 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -10 },
 });

@@ -153,5 +153,5 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  skip: { marginRight: SPACING.xs },
+  skip: { marginHorizontal: SPACING.sm },
 });

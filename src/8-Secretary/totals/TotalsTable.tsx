@@ -24,6 +24,7 @@ interface TotalsRowProps {
   label: string;
   /** A null value is a figure that is not totalled. */
   cells: { figure: RoleFigure; value: number | null; width: number }[];
+  labelWidth: number;
   isStacked: boolean;
   isTotal?: boolean;
 }
@@ -36,13 +37,13 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
   const columns = figures.map((figure, index) => {
     // The label column has no header, so the first and longest header also spans it.
     const headerWidth = index === 0 ? 0 : estimateMinTextWidth(t(`figures.${figure}`), 'label');
-    return { figure, width: Math.max(MIN_FIGURE_WIDTH, headerWidth + SPACING.sm) * fontScale };
+    return { figure, width: Math.max(MIN_FIGURE_WIDTH, headerWidth + SPACING.sm) };
   });
   const labelWidth = Math.max(
     ...REPORTING_ROLES.map(role => estimateMinTextWidth(t(`roles.${role}`), 'secondary')),
   );
-  const tableWidth = columns.reduce((sum, column) => sum + column.width, labelWidth * fontScale);
-  const isStacked = tableWidth > width - HORIZONTAL_INSET;
+  const tableWidth = columns.reduce((sum, column) => sum + column.width, labelWidth);
+  const isStacked = tableWidth * fontScale > width - HORIZONTAL_INSET;
   return (
     <View style={styles.table}>
       {!isStacked && (
@@ -52,7 +53,10 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
               key={column.figure}
               variant="label"
               color="textMuted"
-              style={[styles.figure, index === 0 ? styles.label : { width: column.width }]}
+              style={[
+                styles.figure,
+                { flex: index === 0 ? labelWidth + column.width : column.width },
+              ]}
             >
               {t(`figures.${column.figure}`)}
             </AppText>
@@ -67,6 +71,7 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
             ...column,
             value: isFigureTotalled(column.figure, role) ? totals[role][column.figure] : null,
           }))}
+          labelWidth={labelWidth}
           isStacked={isStacked}
         />
       ))}
@@ -74,6 +79,7 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
         <TotalsRow
           label={t('totals.total')}
           cells={columns.map(column => ({ ...column, value: sumFigure(totals, column.figure) }))}
+          labelWidth={labelWidth}
           isStacked={isStacked}
           isTotal
         />
@@ -82,7 +88,7 @@ export function TotalsTable({ totals, figures, hasTotalRow }: TotalsTableProps):
   );
 }
 
-function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactElement {
+function TotalsRow({ label, cells, labelWidth, isStacked, isTotal }: TotalsRowProps): ReactElement {
   const styles = useStyles();
   const { formatNumber } = useFormatters();
   const details = cells.flatMap(({ figure, value }) =>
@@ -109,11 +115,11 @@ function TotalsRow({ label, cells, isStacked, isTotal }: TotalsRowProps): ReactE
         </>
       ) : (
         <>
-          <AppText variant={variant} style={styles.label}>
+          <AppText variant={variant} style={{ flex: labelWidth }}>
             {label}
           </AppText>
           {cells.map(({ figure, value, width }) => (
-            <AppText key={figure} variant={variant} style={[styles.figure, { width }]}>
+            <AppText key={figure} variant={variant} style={[styles.figure, { flex: width }]}>
               {value === null ? '–' : formatNumber(value)}
             </AppText>
           ))}
@@ -128,7 +134,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end' },
   total: { paddingTop: SPACING.sm, borderTopWidth: 1, borderTopColor: colors.border },
   details: { flexDirection: 'row', flexWrap: 'wrap' },
-  detail: { minWidth: '50%', paddingRight: SPACING.sm },
-  label: { flex: 1 },
+  detail: { minWidth: '50%', paddingRight: SPACING.xl },
   figure: { textAlign: 'right' },
 }));
