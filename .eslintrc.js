@@ -82,7 +82,7 @@ module.exports = {
       rules: { 'no-restricted-imports': ['error', { paths: NATIVE_MODULES }] },
     },
     {
-      files: ['benchmarks/**', 'dev/**', 'test/e2e/**'],
+      files: ['benchmarks/**', 'dev/**', 'test/e2e/**', 'test/scenes/**'],
       env: { browser: true },
     },
     {

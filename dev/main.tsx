@@ -2,6 +2,7 @@
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { Launcher } from './browser/Launcher';
+import { display } from './browser/display';
 import { loadFonts } from './browser/loadFonts';
 import { createPreviewServices, type PreviewServices } from './createPreviewServices';
 
@@ -9,10 +10,12 @@ declare global {
   interface Window {
     /** The stand-ins, for the browser console and the end-to-end tests. */
     sheaf: PreviewServices;
+    sheafDisplay: typeof display;
   }
 }
 
 window.sheaf = createPreviewServices();
+window.sheafDisplay = display;
 // Lets a test adjust the stand-ins before the app starts.
 window.dispatchEvent(new Event('sheaf:configure'));
 

@@ -1,5 +1,6 @@
 """Routes that control the fakes and create test data. Production has none of them."""
 
+from random import Random
 from uuid import UUID
 
 from fastapi import APIRouter, status
@@ -8,6 +9,7 @@ from dev.congregations import CongregationSeed, insert_congregation
 from dev.datasets.generator import Dataset, insert_dataset
 from dev.datasets.sizes import DATASET_COUNTS, DatasetSize
 from dev.fakes import FakeClock, FakeMailer
+from dev.sample_data.seed import RANDOM_SEED, seed_riverside
 from sheaf import models
 from sheaf.auth.schemas import SignInResponse
 from sheaf.auth.sessions import SESSION_LIFETIME, create_session
@@ -69,6 +71,13 @@ def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
             **Congregation.model_validate(congregation).model_dump(),
             members=[Member.model_validate(member) for member in members],
         )
+
+    @router.post("/sample-congregations")
+    async def create_sample_congregation(database: Database, now: Now) -> str:
+        """Create a copy of the sample congregation as of the clock's time, and return its code."""
+        code = generate_code()
+        await seed_riverside(database, Random(RANDOM_SEED), code, now)
+        return code
 
     @router.post("/datasets")
     async def create_dataset(request: DatasetRequest, database: Database, now: Now) -> Dataset:

@@ -37,6 +37,7 @@ HILLTOP_CODE = "H4T9XB"
 TIMEZONE = "Europe/London"
 HISTORY_MONTH_COUNT = 14
 GROUP_COUNT = 4
+RANDOM_SEED = 1
 # The login that has no records.
 NEW_MEMBER_NAME = "Nina Petrova"
 
@@ -86,23 +87,25 @@ async def seed_records(
     return derive_figures(entries, contacts, visits, months)
 
 
-async def insert_riverside_members(database: AsyncSession, now: datetime) -> list[models.Member]:
+async def insert_riverside_members(
+    database: AsyncSession, code: str, now: datetime
+) -> list[models.Member]:
     member_seeds = load_logins(RIVERSIDE_CODE) + build_roster()
     for index, member_seed in enumerate(member_seeds):
         member_seed.group_name = f"Group {index % GROUP_COUNT + 1}"
         if member_seed.display_name != NEW_MEMBER_NAME:
             member_seed.first_report_month = list_past_months(now)[0]
     seed = CongregationSeed(name="Riverside", timezone=TIMEZONE, members=member_seeds)
-    _, members = await insert_congregation(database, RIVERSIDE_CODE, seed, now)
+    _, members = await insert_congregation(database, code, seed, now)
     for member in members:
         if member.display_name not in (*PAPER_NAMES, *INVITED_NAMES):
             member.first_signed_in_at = now
     return members
 
 
-async def seed_riverside(database: AsyncSession, random: Random, now: datetime) -> None:
+async def seed_riverside(database: AsyncSession, random: Random, code: str, now: datetime) -> None:
     """The previous month's report is missing for the logins and for one member on paper."""
-    members = await insert_riverside_members(database, now)
+    members = await insert_riverside_members(database, code, now)
     secretary = find_member(members, Role.SECRETARY)
     months = list_past_months(now)
     reports = []
@@ -140,6 +143,6 @@ async def seed_database(database: AsyncSession, now: datetime) -> None:
     """Do nothing if the database already has a congregation."""
     if await database.scalar(select(exists().select_from(models.Congregation))):
         return
-    random = Random(1)
-    await seed_riverside(database, random, normalize_instant(now))
+    random = Random(RANDOM_SEED)
+    await seed_riverside(database, random, RIVERSIDE_CODE, normalize_instant(now))
     await seed_hilltop(database, random, normalize_instant(now))

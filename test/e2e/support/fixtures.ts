@@ -5,6 +5,8 @@ import { api, type Account } from './devApi';
 const DEFAULT_NOW = '2026-04-03T15:00:00.000Z';
 
 interface Fixtures {
+  /** The instant at which every clock stands when a test starts. */
+  initialNow: string;
   clock: {
     now: string;
     /** Stops the server's clock and that of every phone at `now`. */
@@ -15,10 +17,12 @@ interface Fixtures {
 }
 
 export const test = baseTest.extend<Fixtures>({
+  initialNow: [DEFAULT_NOW, { option: true }],
+
   clock: [
-    async ({ browser }, provide) => {
+    async ({ browser, initialNow }, provide) => {
       const clock = {
-        now: DEFAULT_NOW,
+        now: initialNow,
         async setNow(now: string) {
           clock.now = now;
           await api.put('/dev/clock', { now });
@@ -27,7 +31,7 @@ export const test = baseTest.extend<Fixtures>({
           }
         },
       };
-      await clock.setNow(DEFAULT_NOW);
+      await clock.setNow(initialNow);
       await provide(clock);
     },
     { auto: true },
