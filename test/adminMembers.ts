@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { AdminMember } from '../src/domain/records';
 import { buildMember } from './builders';
 import { renderSignedInApp } from './renderApp';
+import { pressControl } from './screenActions';
 
 export function buildAdminMember(overrides: Partial<AdminMember> = {}): AdminMember {
   return {
@@ -17,19 +18,16 @@ export async function openMembers(otherMembers: AdminMember[] = []) {
   let members = [...otherMembers, buildAdminMember(app.server.member)];
   app.server.interceptRoute('GET /admin/members', () => Response.json(members));
 
-  /** Makes `route` store and answer `result`. Returns the bodies of the requests that it gets. */
+  /** Makes `route` store and respond with `result`. Returns the bodies of its requests. */
   function stubMemberRoute(route: string, result: AdminMember) {
-    const bodies: unknown[] = [];
-    app.server.interceptRoute(route, async request => {
-      bodies.push(JSON.parse((await request.text()) || 'null'));
+    return app.server.recordRequestBodies(route, () => {
       members = [result, ...members.filter(member => member.id !== result.id)];
       return Response.json(result);
     });
-    return bodies;
   }
 
-  await app.user.press(screen.getByRole('tab', { name: 'Secretary' }));
-  await app.user.press(await screen.findByRole('tab', { name: 'Members' }));
+  await pressControl('tab', 'Secretary');
+  await pressControl('tab', 'Members');
   await screen.findByText('You');
   return { ...app, stubMemberRoute };
 }

@@ -1,11 +1,11 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '../src/App';
 import { signInPhone } from './TestPhone';
 import { addCleanupTask } from './cleanup';
 import { createTestServices, type TestServices } from './createTestServices';
 import { startServer, type ServerOptions } from './startServer';
 
-interface AppOptions extends ServerOptions {
+export interface AppOptions extends ServerOptions {
   /** Adjusts the stand-ins just before the app starts. */
   configureServices?(services: TestServices): unknown;
 }
@@ -26,7 +26,7 @@ export async function renderSignedInApp(options: AppOptions = {}) {
   await options.configureServices?.(phone.services);
   launchApp(phone.services);
   await screen.findAllByRole('heading');
-  return { server, phone, services: phone.services, user: userEvent.setup() };
+  return { server, phone, services: phone.services };
 }
 
 /** Renders the whole app on a phone that holds no data. */
@@ -36,5 +36,5 @@ export async function renderSignedOutApp(options: AppOptions = {}) {
   await options.configureServices?.(services);
   launchApp(services);
   await screen.findAllByRole('heading');
-  return { server, services, user: userEvent.setup() };
+  return { server, services };
 }

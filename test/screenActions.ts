@@ -22,3 +22,19 @@ export async function submitSignInForm(password: string) {
   await typeInto('Password', password);
   await pressButton('Sign in');
 }
+
+export async function submitOpenReport() {
+  await pressButton('Submit report');
+  await pressButton('Confirm and submit');
+}
+
+export async function unsubmitOpenReport() {
+  await pressButton('Unsubmit');
+  await pressButton('Unsubmit report');
+}
+
+export async function signOutFromHome() {
+  await pressButton('Settings');
+  await pressButton('Sign out');
+  await pressButton('Sign out and erase');
+}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import type { Schemas } from '../src/api/schemas';
 import { renderSignedInApp } from './renderApp';
+import { pressControl } from './screenActions';
 
 type Overview = Schemas['AdminReportsResponse'];
 
@@ -46,22 +47,8 @@ export async function openAdminReports(overview: Partial<Overview> = {}) {
   app.server.interceptRoute('GET /admin/reports', () => Response.json(buildOverview(overview)));
   app.server.interceptRoute('GET /admin/reports/trend', () => Response.json([]));
   app.server.interceptRoute('GET /admin/members', () => Response.json([]));
-  await app.user.press(screen.getByRole('tab', { name: 'Secretary' }));
+  await pressControl('tab', 'Secretary');
   await screen.findByText('Totals and trend');
 
-  async function pressButton(name: string | RegExp) {
-    await app.user.press(await screen.findByRole('button', { name }));
-  }
-
-  /** Answers `route` with 204, and returns the array that collects its request bodies. */
-  function acceptRequests(route: string) {
-    const bodies: unknown[] = [];
-    app.server.interceptRoute(route, async request => {
-      bodies.push(await request.json());
-      return new Response(null, { status: 204 });
-    });
-    return bodies;
-  }
-
-  return { ...app, pressButton, acceptRequests };
+  return app;
 }

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildLogEntry, buildReport } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
-import { pressButton } from '../../test/screenActions';
+import { pressButton, pressControl } from '../../test/screenActions';
 
 test('a new member sees zeros and a prompt to log', async () => {
   await renderSignedInApp({ member: { role: 'publisher', firstReportMonth: '2026-04' } });
@@ -75,10 +75,10 @@ describe('the goal', () => {
   });
 
   test('appears for a publisher who chooses a month as assistant', async () => {
-    const { user } = await renderSignedInApp({ member: { role: 'publisher' } });
+    await renderSignedInApp({ member: { role: 'publisher' } });
 
     await pressButton(/Serve as an assistant/);
-    await user.press(screen.getByRole('radio', { name: /goal of 15 h/ }));
+    await pressControl('radio', /goal of 15 h/);
 
     expect(await screen.findByText('15 h to your goal of 15')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLogEntry, buildReport, buildVisit } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
-import { pressButton, pressControl, typeInto } from '../../test/screenActions';
+import { pressButton, pressControl, typeInto, unsubmitOpenReport } from '../../test/screenActions';
 import type { ServerOptions } from '../../test/startServer';
 
 async function openNewEntry(options: ServerOptions = {}) {
@@ -87,10 +87,10 @@ test("the return visit count starts at the day's visits that are not logged yet"
 });
 
 test("a regular's credit stays out of the month's hours", async () => {
-  const { user } = await openNewEntry();
+  await openNewEntry();
 
   await pressControl('radio', '4 h');
-  await user.press(screen.getByRole('switch'));
+  await pressControl('switch', /^Credit/);
   await saveEntry();
 
   await screen.findByText('Plus 4 h of credit toward your service year');
@@ -169,8 +169,7 @@ describe('on 31 March, after March was submitted', () => {
     const { server } = await openNewEntry(options);
     await pressControl('radio', '1 h');
 
-    await pressButton('Unsubmit');
-    await pressButton('Unsubmit report');
+    await unsubmitOpenReport();
     await screen.findByText('March after saving');
     await saveEntry();
 

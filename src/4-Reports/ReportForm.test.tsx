@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildContact, buildLogEntry, buildMonthSetting, buildVisit } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
-import { pressButton, pressControl, typeInto } from '../../test/screenActions';
+import { pressButton, pressControl, submitOpenReport, typeInto } from '../../test/screenActions';
 import { buildErrorResponse } from '../../test/server/routes';
 import type { ServerOptions } from '../../test/startServer';
 
@@ -14,15 +14,10 @@ async function openMarchReport(options: ServerOptions = { logEntries }) {
   return app;
 }
 
-async function submitReport() {
-  await pressButton('Submit report');
-  await pressButton('Confirm and submit');
-}
-
 test('the prefilled figures reach the server', async () => {
   const { server } = await openMarchReport();
 
-  await submitReport();
+  await submitOpenReport();
 
   await screen.findByText('Received');
   expect(server.records.listRecords('reports')).toMatchObject([
@@ -35,7 +30,7 @@ test('overridden figures are sent beside the prefilled hours', async () => {
 
   await typeInto('Hours', '11');
   await typeInto('Bible studies', '2');
-  await submitReport();
+  await submitOpenReport();
 
   await screen.findByText('Received');
   expect(server.records.listRecords('reports')).toMatchObject([
@@ -108,7 +103,7 @@ test('a refusal by the server is shown with its reason', async () => {
   const { server } = await openMarchReport();
   server.interceptRoute('POST /reports', () => buildErrorResponse(409, 'report_not_open'));
 
-  await submitReport();
+  await submitOpenReport();
 
   expect(
     await screen.findByText(/your secretary doesn’t have it.*last day of its month/),
@@ -123,7 +118,7 @@ describe('offline', () => {
     const { services } = await openMarchReport({ logEntries, now });
     await act(async () => services.connectivity.setOnline(false));
 
-    await submitReport();
+    await submitOpenReport();
 
     expect(await screen.findByText(status)).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildReport } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
-import { pressButton } from '../../test/screenActions';
+import { pressButton, unsubmitOpenReport } from '../../test/screenActions';
 import type { Report } from '../domain/records';
 
 const AFTER_DEADLINE = '2026-04-21T04:00:00.000Z';
@@ -13,9 +13,8 @@ async function openSubmittedReport(report: Partial<Report> = {}, now?: string) {
   return app;
 }
 
-async function unsubmitReport() {
-  await pressButton('Unsubmit');
-  await pressButton('Unsubmit report');
+async function reopenForm() {
+  await unsubmitOpenReport();
   await screen.findByText('Submit report');
 }
 
@@ -52,7 +51,7 @@ test('a report is shared as text', async () => {
 test('Unsubmit turns the report into a draft on the server', async () => {
   const { server } = await openSubmittedReport();
 
-  await unsubmitReport();
+  await reopenForm();
 
   await waitFor(() =>
     expect(server.records.listRecords('reports')).toMatchObject([
@@ -63,7 +62,7 @@ test('Unsubmit turns the report into a draft on the server', async () => {
 
 test('figures that were typed can be restored after Unsubmit', async () => {
   await openSubmittedReport({ hours: 50, prefilledHours: 0 });
-  await unsubmitReport();
+  await reopenForm();
 
   await pressButton('Restore');
 
@@ -80,7 +79,7 @@ describe('an Unsubmit that reaches the server after the deadline', () => {
   beforeEach(async () => {
     const { server, services } = await openSubmittedReport();
     await act(async () => services.connectivity.setOnline(false));
-    await unsubmitReport();
+    await reopenForm();
     server.clock.setNow(AFTER_DEADLINE);
     await act(async () => services.clock.setNow(AFTER_DEADLINE));
     await act(async () => services.connectivity.setOnline(true));

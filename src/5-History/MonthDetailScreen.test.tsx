@@ -1,14 +1,19 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildLogEntry, buildReport } from '../../test/builders';
-import { renderSignedInApp } from '../../test/renderApp';
-import { pressButton, pressControl } from '../../test/screenActions';
+import { renderSignedInApp, type AppOptions } from '../../test/renderApp';
+import {
+  pressButton,
+  pressControl,
+  submitOpenReport,
+  unsubmitOpenReport,
+} from '../../test/screenActions';
 
 const logEntries = [
   buildLogEntry({ date: '2026-03-07', minutes: 360, returnVisits: 2 }),
   buildLogEntry({ date: '2026-03-21', minutes: 285, note: 'Market square' }),
 ];
 
-async function openMonth(monthName: string, options?: Parameters<typeof renderSignedInApp>[0]) {
+async function openMonth(monthName: string, options?: AppOptions) {
   const app = await renderSignedInApp({ logEntries, ...options });
   await pressControl('tab', 'History');
   await pressButton(new RegExp(`^${monthName}`));
@@ -73,8 +78,7 @@ test('submits a month whose deadline has passed', async () => {
   await openMonth('March', { now: '2026-07-01T15:00:00.000Z' });
 
   await pressButton('Submit the March report');
-  await pressButton('Submit report');
-  await pressButton('Confirm and submit');
+  await submitOpenReport();
   await pressButton('Done');
 
   expect(await screen.findByText('Late')).toBeOnTheScreen();
@@ -130,8 +134,7 @@ describe('a submitted month', () => {
   test('can be edited after Unsubmit', async () => {
     await openMonth('March', { reports });
 
-    await pressButton('Unsubmit');
-    await pressButton('Unsubmit report');
+    await unsubmitOpenReport();
 
     expect(await screen.findByRole('button', { name: /^Saturday 21, / })).toBeEnabled();
   });
@@ -146,8 +149,7 @@ describe('a submitted month', () => {
   test('says that an Unsubmit reached the server after the deadline', async () => {
     const { server, services } = await openMonth('March', { reports });
     act(() => services.connectivity.setOnline(false));
-    await pressButton('Unsubmit');
-    await pressButton('Unsubmit report');
+    await unsubmitOpenReport();
     await screen.findByLabelText('Submit the March report');
 
     server.clock.setNow('2026-04-21T04:00:00.000Z');

@@ -1,9 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildTalk } from '../../test/builders';
-import { renderSignedInApp } from '../../test/renderApp';
+import { renderSignedInApp, type AppOptions } from '../../test/renderApp';
 import { pressControl } from '../../test/screenActions';
 
-async function openMeetings(options?: Parameters<typeof renderSignedInApp>[0]) {
+async function openMeetings(options?: AppOptions) {
   const app = await renderSignedInApp(options);
   await pressControl('tab', 'Meetings');
   return app;

@@ -1,11 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildMember, buildTalk } from '../../test/builders';
-import { renderSignedInApp } from '../../test/renderApp';
+import { renderSignedInApp, type AppOptions } from '../../test/renderApp';
 import { pressButton, pressControl, typeInto } from '../../test/screenActions';
 import type { InMemoryServer } from '../../test/server/InMemoryServer';
 import type { Talk } from '../domain/records';
-
-type AppOptions = Parameters<typeof renderSignedInApp>[0];
 
 const talk = buildTalk();
 

@@ -9,9 +9,7 @@ const NEW_PASSWORD = 'a new password';
 
 async function openPasswordScreen({ hasPassword = true } = {}) {
   const { server } = await renderSignedInApp({ member: { hasPassword } });
-  const requestBodies: unknown[] = [];
-  server.interceptRoute(ROUTE, async request => {
-    requestBodies.push(await request.json());
+  const requestBodies = server.recordRequestBodies(ROUTE, () => {
     server.member = { ...server.member, hasPassword: true };
     return Response.json(server.member);
   });

@@ -1,20 +1,22 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLogEntry, buildReport } from '../../test/builders';
 import type { TestServices } from '../../test/createTestServices';
-import { launchApp, renderSignedInApp } from '../../test/renderApp';
+import { launchApp, renderSignedInApp, type AppOptions } from '../../test/renderApp';
+import {
+  pressButton,
+  pressControl,
+  signOutFromHome,
+  submitOpenReport,
+  unsubmitOpenReport,
+} from '../../test/screenActions';
 
 const MARCH_LINK = 'sheaf://report/2026-03';
 const APRIL_LINK = 'sheaf://report/2026-04';
 
-async function renderWithReminders(options?: Parameters<typeof renderSignedInApp>[0]) {
+async function renderWithReminders(options?: AppOptions) {
   const app = await renderSignedInApp(options);
   await waitFor(() => expect(app.services.notifications.scheduled).toHaveLength(3));
-  async function pressButtons(...names: string[]) {
-    for (const name of names) {
-      await app.user.press(await screen.findByRole('button', { name }));
-    }
-  }
-  return { ...app, pressButtons };
+  return app;
 }
 
 function expectNextReminderLink({ notifications }: TestServices, expectedLink: string) {
@@ -39,22 +41,22 @@ test('a reminder that precedes the opening date names that date', async () => {
 });
 
 test('submitting a report offline cancels its reminder', async () => {
-  const { server, services, pressButtons } = await renderWithReminders({
+  const { server, services } = await renderWithReminders({
     logEntries: [buildLogEntry()],
   });
   server.isOffline = true;
 
   act(() => services.links.openUrl(MARCH_LINK));
-  await pressButtons('Submit report', 'Confirm and submit');
+  await submitOpenReport();
 
   await expectNextReminderLink(services, APRIL_LINK);
 });
 
 test('unsubmitting a report restores its reminder', async () => {
-  const { services, pressButtons } = await renderWithReminders({ reports: [buildReport()] });
+  const { services } = await renderWithReminders({ reports: [buildReport()] });
 
   act(() => services.links.openUrl(MARCH_LINK));
-  await pressButtons('Unsubmit', 'Unsubmit report');
+  await unsubmitOpenReport();
 
   await expectNextReminderLink(services, MARCH_LINK);
 });
@@ -71,28 +73,29 @@ test('a pulled deadline day moves the reminder', async () => {
 });
 
 test('Settings shows the next reminder after the days change', async () => {
-  const { pressButtons } = await renderWithReminders();
+  await renderWithReminders();
 
-  await pressButtons('Settings', 'Increase Days before');
+  await pressButton('Settings');
+  await pressButton('Increase Days before');
 
   expect(await screen.findByText(/16 Apr, 18:00/)).toBeOnTheScreen();
 });
 
 test('switching the report reminder off cancels it', async () => {
-  const { services, user, pressButtons } = await renderWithReminders();
-  await pressButtons('Settings');
+  const { services } = await renderWithReminders();
+  await pressButton('Settings');
 
-  await user.press(await screen.findByRole('switch', { name: 'Report reminder' }));
+  await pressControl('switch', 'Report reminder');
 
   await waitFor(() => expect(services.notifications.scheduled).toEqual([]));
 });
 
 test('the visit reminder counts the visits due and names nobody', async () => {
   const contacts = ['2026-04-01', '2026-04-06'].map(nextVisitAt => buildContact({ nextVisitAt }));
-  const { services, user, pressButtons } = await renderWithReminders({ contacts });
-  await pressButtons('Settings');
+  const { services } = await renderWithReminders({ contacts });
+  await pressButton('Settings');
 
-  await user.press(await screen.findByRole('switch', { name: /Return visit reminder/ }));
+  await pressControl('switch', /Return visit reminder/);
 
   await waitFor(() =>
     expect(services.notifications.scheduled.at(-1)).toMatchObject({
@@ -104,9 +107,9 @@ test('the visit reminder counts the visits due and names nobody', async () => {
 });
 
 test('signing out cancels every reminder', async () => {
-  const { services, pressButtons } = await renderWithReminders();
+  const { services } = await renderWithReminders();
 
-  await pressButtons('Settings', 'Sign out', 'Sign out and erase');
+  await signOutFromHome();
 
   await waitFor(() => expect(services.notifications.scheduled).toEqual([]));
 });

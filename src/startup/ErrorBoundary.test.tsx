@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { renderSignedInApp } from '../../test/renderApp';
+import { pressButton } from '../../test/screenActions';
 
 function FailingDatePicker(): never {
   throw new Error('The native component is missing.');
@@ -7,7 +8,7 @@ function FailingDatePicker(): never {
 
 async function openFailingScreen() {
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  const { user } = await renderSignedInApp({
+  await renderSignedInApp({
     configureServices(services) {
       services.DatePicker = FailingDatePicker;
       services.links.initialUrl = 'sheaf://log';
@@ -25,7 +26,7 @@ test('a screen that throws is replaced by an explanation', async () => {
 test('reopening leads to Home and not to the link that failed', async () => {
   const user = await openFailingScreen();
 
-  await user.press(await screen.findByRole('button', { name: 'Reopen Sheaf' }));
+  await pressButton('Reopen Sheaf');
 
   expect(await screen.findByRole('heading', { name: 'April' })).toBeOnTheScreen();
 });

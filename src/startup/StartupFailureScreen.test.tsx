@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { buildLogEntry } from '../../test/builders';
 import type { TestServices } from '../../test/createTestServices';
 import { renderSignedInApp } from '../../test/renderApp';
+import { pressButton } from '../../test/screenActions';
 
 function lockKeystore({ keystore }: TestServices) {
   keystore.isLocked = true;
@@ -39,28 +40,28 @@ describe.each([
 });
 
 test('Retry opens Home once the keystore is unlocked', async () => {
-  const { services, user } = await renderSignedInApp({ configureServices: lockKeystore });
+  const { services } = await renderSignedInApp({ configureServices: lockKeystore });
   services.keystore.isLocked = false;
 
-  await user.press(screen.getByRole('button', { name: 'Retry' }));
+  await pressButton('Retry');
 
   expect(await screen.findByRole('heading', { name: 'April' })).toBeOnTheScreen();
 });
 
 test('cancelling the reset keeps the database', async () => {
-  const { services, user } = await renderSignedInApp({ configureServices: deleteKey });
+  const { services } = await renderSignedInApp({ configureServices: deleteKey });
 
-  await user.press(screen.getByRole('button', { name: 'Reset Sheaf on this phone' }));
-  await user.press(screen.getByRole('button', { name: 'Keep my records' }));
+  await pressButton('Reset Sheaf on this phone');
+  await pressButton('Keep my records');
 
   expect(await services.databaseDriver.hasDatabase()).toBe(true);
 });
 
 test('confirming the reset erases the database and opens Sign-in', async () => {
-  const { services, user } = await renderSignedInApp({ configureServices: deleteKey });
+  const { services } = await renderSignedInApp({ configureServices: deleteKey });
 
-  await user.press(screen.getByRole('button', { name: 'Reset Sheaf on this phone' }));
-  await user.press(screen.getByRole('button', { name: 'Erase and reset' }));
+  await pressButton('Reset Sheaf on this phone');
+  await pressButton('Erase and reset');
 
   expect(await screen.findByLabelText('Congregation code')).toBeOnTheScreen();
   await waitFor(() => expect(services.databaseDriver.file).toBeNull());

@@ -1,6 +1,7 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, waitFor } from '@testing-library/react-native';
 import { buildLogEntry } from '../../test/builders';
 import { renderSignedInApp } from '../../test/renderApp';
+import { signOutFromHome } from '../../test/screenActions';
 
 async function renderWithWidget() {
   const app = await renderSignedInApp({
@@ -31,11 +32,9 @@ test('moves to the new month at midnight without a save', async () => {
 });
 
 test('hides the hours after signing out', async () => {
-  const { user, expectContent } = await renderWithWidget();
+  const { expectContent } = await renderWithWidget();
 
-  for (const name of ['Settings', 'Sign out', 'Sign out and erase']) {
-    await user.press(await screen.findByRole('button', { name }));
-  }
+  await signOutFromHome();
 
   await expectContent({ status: 'signedOut' });
 });

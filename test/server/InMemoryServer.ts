@@ -74,6 +74,16 @@ export class InMemoryServer {
     return () => this.interceptors.delete(route);
   }
 
+  /** Intercepts `route`, and returns the array that collects the JSON bodies of its requests. */
+  recordRequestBodies(route: string, buildResponse = () => new Response(null, { status: 204 })): unknown[] {
+    const bodies: unknown[] = [];
+    this.interceptRoute(route, async request => {
+      bodies.push(JSON.parse((await request.text()) || 'null'));
+      return buildResponse();
+    });
+    return bodies;
+  }
+
   broadcastMessage(message: ServerMessage): void {
     this.sockets.clients.forEach(socket => socket.send(JSON.stringify(message)));
   }

@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/screenActions';
 import { openAdminReports } from '../../../test/secretaryApp';
 import { buildErrorResponse } from '../../../test/server/routes';
 import type { Schemas } from '../../api/schemas';
 
 async function previewFile(response: Response) {
-  const { server, services, user, pressButton } = await openAdminReports();
+  const { server, services } = await openAdminReports();
   server.interceptRoute('POST /admin/member-imports/preview', () => response);
   services.files.nextResult = {
     status: 'picked',
     file: { name: 'members.csv', mimeType: 'text/csv', base64: '' },
   };
-  await user.press(screen.getByRole('tab', { name: 'Members' }));
+  await pressControl('tab', 'Members');
   await pressButton('Import and export');
   await pressButton('Import members');
   await pressButton('Choose a CSV file');

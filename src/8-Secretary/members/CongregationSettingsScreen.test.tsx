@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { openMembers } from '../../../test/adminMembers';
-import { pressButton, typeInto } from '../../../test/screenActions';
+import { pressButton, pressControl, typeInto } from '../../../test/screenActions';
 
 async function openSettings() {
   const app = await openMembers();
@@ -14,11 +14,11 @@ async function openSettings() {
 }
 
 test('shows the saved deadline day and time zone in the member list', async () => {
-  const { user } = await openSettings();
+  await openSettings();
   await typeInto('Deadline day', '6');
   await pressButton('Time zone: New York');
   await typeInto('Search for a city', 'são paulo');
-  await user.press(screen.getByRole('radio', { name: /Sao Paulo/ }));
+  await pressControl('radio', /Sao Paulo/);
 
   await pressButton('Save');
 

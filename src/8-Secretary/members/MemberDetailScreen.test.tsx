@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAdminMember, openMembers } from '../../../test/adminMembers';
-import { pressButton } from '../../../test/screenActions';
+import { pressButton, pressControl } from '../../../test/screenActions';
 import { buildErrorResponse } from '../../../test/server/routes';
 import type { AdminMember } from '../../domain/records';
 
@@ -10,7 +10,7 @@ const MEMBER_PATH = `/admin/members/${ben.id}`;
 async function openBen(overrides: Partial<AdminMember> = {}) {
   const app = await openMembers([{ ...ben, ...overrides }]);
   if (overrides.active === false) {
-    await app.user.press(screen.getByRole('radio', { name: 'Removed' }));
+    await pressControl('radio', 'Removed');
   }
   await pressButton(/Ben Castillo/);
   return app;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildAdminMember, openMembers } from '../../../test/adminMembers';
-import { pressButton, typeInto } from '../../../test/screenActions';
+import { pressButton, pressControl, typeInto } from '../../../test/screenActions';
 
 const members = [
   buildAdminMember({
@@ -43,9 +43,9 @@ test.each([
   ['Removed', ['Zoe Holt']],
   ['Group 2', ['Ben Holt', 'Émile Holt']],
 ])('the filter %s lists %j', async (name, expected) => {
-  const { user } = await openMembers(members);
+  await openMembers(members);
 
-  await user.press(screen.getByRole('radio', { name }));
+  await pressControl('radio', name);
 
   expect(listNames()).toEqual(expected);
 });

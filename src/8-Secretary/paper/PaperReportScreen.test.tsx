@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../test/screenActions';
 import { buildMissingMember, openAdminReports } from '../../../test/secretaryApp';
 import type { ReportingRole } from '../../domain/records';
 
@@ -8,12 +9,12 @@ async function openFormForAgnes(reportingRole: ReportingRole = 'publisher') {
   const app = await openAdminReports({
     missingMembers: [buildMissingMember('Agnes', { reportingRole }), buildMissingMember('Luis')],
   });
-  await app.pressButton('Enter a report for Agnes');
-  return { ...app, requests: app.acceptRequests(SAVE_ROUTE) };
+  await pressButton('Enter a report for Agnes');
+  return { ...app, requests: app.server.recordRequestBodies(SAVE_ROUTE) };
 }
 
 test("saves a publisher's yes with the second tap", async () => {
-  const { pressButton, requests } = await openFormForAgnes();
+  const { requests } = await openFormForAgnes();
 
   await pressButton('Save and next');
 
@@ -24,7 +25,7 @@ test("saves a publisher's yes with the second tap", async () => {
 });
 
 test('moves on to the next missing member with no answer selected', async () => {
-  const { pressButton } = await openFormForAgnes();
+  await openFormForAgnes();
 
   await pressButton('Save and next');
 
@@ -33,7 +34,7 @@ test('moves on to the next missing member with no answer selected', async () => 
 });
 
 test('saves nothing for a skipped member', async () => {
-  const { pressButton, requests } = await openFormForAgnes();
+  const { requests } = await openFormForAgnes();
 
   await pressButton('Skip');
 
@@ -42,7 +43,7 @@ test('saves nothing for a skipped member', async () => {
 });
 
 test('requires hours from a regular', async () => {
-  const { pressButton } = await openFormForAgnes('regular');
+  await openFormForAgnes('regular');
 
   await pressButton('Save and next');
 
@@ -50,7 +51,7 @@ test('requires hours from a regular', async () => {
 });
 
 test('keeps the figures when saving fails', async () => {
-  const { server, pressButton } = await openFormForAgnes();
+  const { server } = await openFormForAgnes();
   server.interceptRoute(SAVE_ROUTE, () => new Response(null, { status: 500 }));
   await pressButton('Increase Bible studies');
 
@@ -61,7 +62,7 @@ test('keeps the figures when saving fails', async () => {
 });
 
 test('asks before discarding a changed form', async () => {
-  const { pressButton } = await openFormForAgnes();
+  await openFormForAgnes();
   await pressButton('Increase Bible studies');
 
   await pressButton('Close');

@@ -1,10 +1,11 @@
 import { Buffer } from 'buffer';
 import { screen, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../../test/screenActions';
 import { buildMissingMember, buildOverview, openAdminReports } from '../../../test/secretaryApp';
 
 test('hands the exact bytes of the CSV file to the share sheet', async () => {
   const content = Buffer.from('\ufeffName\r\nJosé\r\n');
-  const { server, services, pressButton } = await openAdminReports();
+  const { server, services } = await openAdminReports();
   server.interceptRoute('GET /admin/reports.csv', () => new Response(content));
 
   await pressButton('Export reports as CSV');
@@ -17,11 +18,11 @@ test('hands the exact bytes of the CSV file to the share sheet', async () => {
 });
 
 test('keeps path characters of a group name out of the file name', async () => {
-  const { server, services, user, pressButton } = await openAdminReports({
+  const { server, services } = await openAdminReports({
     groupNames: ['North/East #2'],
   });
   server.interceptRoute('GET /admin/reports.csv', () => new Response('Name'));
-  await user.press(screen.getByRole('radio', { name: 'North/East #2' }));
+  await pressControl('radio', 'North/East #2');
 
   await pressButton('Export reports as CSV');
 
@@ -33,7 +34,7 @@ test('keeps path characters of a group name out of the file name', async () => {
 });
 
 test('lists nobody as missing for a month that has not opened', async () => {
-  const { pressButton } = await openAdminReports({ missingMembers: [buildMissingMember('Agnes')] });
+  await openAdminReports({ missingMembers: [buildMissingMember('Agnes')] });
 
   await pressButton('Next month');
 
@@ -42,7 +43,7 @@ test('lists nobody as missing for a month that has not opened', async () => {
 });
 
 test('loads a month on Retry after a failure', async () => {
-  const { server, pressButton } = await openAdminReports();
+  const { server } = await openAdminReports();
   server.interceptRoute('GET /admin/reports', () => new Response(null, { status: 500 }));
   await pressButton('Previous month');
   await screen.findByText('This didn’t load');
@@ -55,8 +56,8 @@ test('loads a month on Retry after a failure', async () => {
 });
 
 test('closes a month with the totals that the secretary saw', async () => {
-  const { pressButton, acceptRequests } = await openAdminReports();
-  const requests = acceptRequests('PUT /admin/closed-months/2026-03');
+  const { server } = await openAdminReports();
+  const requests = server.recordRequestBodies('PUT /admin/closed-months/2026-03');
   await pressButton('Totals and trend');
 
   await pressButton('Mark totals as sent');
