@@ -2,12 +2,14 @@ import type { Database, Transaction } from '../src/database/Database';
 import { saveLocalEdit, selectRecords } from '../src/database/recordRepository';
 import type { RecordByType, RecordType } from '../src/domain/syncedRecords';
 import { getDatabase } from '../src/state/AppContext';
+import { exportLocalData } from '../src/state/accountThunks';
 import { restoreSession, startSession } from '../src/state/sessionThunks';
 import { createAppStore, type AppStore } from '../src/state/store';
 import { requestSync } from '../src/state/syncThunks';
 import { addCleanupTask } from './cleanup';
 import { createTestServices, type TestServices } from './createTestServices';
 import type { InMemoryServer } from './server/InMemoryServer';
+import { startServer, type ServerOptions } from './startServer';
 
 /** The real store, database and sync code, without screens, socket or network triggers. */
 export class TestPhone {
@@ -43,6 +45,13 @@ export class TestPhone {
     return this.database.runQuery(transaction => selectRecords(transaction, type));
   }
 
+  /** Runs the data export and parses the file that it shares. */
+  async readExport() {
+    await this.store.dispatch(exportLocalData());
+    const [file] = this.services.shareSheet.sharedFiles;
+    return JSON.parse(Buffer.from(file.base64, 'base64').toString());
+  }
+
   runSync(): Promise<void> {
     return this.store.dispatch(requestSync());
   }
@@ -66,4 +75,9 @@ export async function signInPhone(server: InMemoryServer): Promise<TestPhone> {
   await phone.store.dispatch(startSession(server.createSession()));
   await phone.runSync();
   return phone;
+}
+
+/** For a test that needs only the phone, which holds what `options` gave its server. */
+export async function createSyncedPhone(options?: ServerOptions): Promise<TestPhone> {
+  return signInPhone(await startServer(options));
 }

@@ -10,6 +10,9 @@ import type {
   Visit,
 } from '../src/domain/records';
 
+/** 11:00 on Friday 3 April in New York: March's report is due on 20 April. */
+export const DEFAULT_NOW = '2026-04-03T15:00:00.000Z';
+
 const CONGREGATION_ID = '00000000-0000-4000-8000-00000000c001';
 const UPDATED_AT = '2026-03-01T12:00:00.000Z';
 

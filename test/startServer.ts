@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Congregation, Member } from '../src/domain/records';
 import { RECORD_TYPES, type RecordByType, type RecordType } from '../src/domain/syncedRecords';
-import { buildCongregation, buildMember } from './builders';
+import { buildCongregation, buildMember, DEFAULT_NOW } from './builders';
 import { addCleanupTask } from './cleanup';
 import { InMemoryServer } from './server/InMemoryServer';
-
-/** 11:00 on Friday 3 April in New York: March's report is due on 20 April. */
-export const DEFAULT_NOW = '2026-04-03T15:00:00.000Z';
 
 export type ServerOptions = { [Type in RecordType]?: RecordByType[Type][] } & {
   now?: string;

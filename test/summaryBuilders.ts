@@ -1,5 +1,6 @@
 import type { EntryTotals, SummaryInput } from '../src/domain/monthSummary';
 import type { Month, Report, Stored } from '../src/domain/records';
+import type { ReportValues } from '../src/domain/reports';
 import { buildCongregation, buildMember, buildReport } from './builders';
 
 /** Converts "10:45" to 645. */
@@ -42,4 +43,16 @@ export function buildSummaryInput(overrides: Partial<SummaryInput> = {}): Summar
 
 export function buildStoredReport(overrides: Partial<Stored<Report>> = {}): Stored<Report> {
   return { syncState: 'synced', rejectionCode: null, ...buildReport(overrides) };
+}
+
+export function buildReportValues(overrides: Partial<ReportValues> = {}): ReportValues {
+  return {
+    participated: true,
+    hours: 0,
+    creditHours: 0,
+    returnVisits: 0,
+    studies: 0,
+    comments: '',
+    ...overrides,
+  };
 }

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
-import { buildMember } from '../../test/builders';
+import { buildMember, DEFAULT_NOW } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
 import { launchApp, renderSignedInApp, renderSignedOutApp } from '../../test/renderApp';
 import { pressButton, typeInto } from '../../test/screenActions';
-import { DEFAULT_NOW, startServer } from '../../test/startServer';
+import { startServer } from '../../test/startServer';
 
 const TOKEN = 'ABCD-EFGH-JKLM-NPQR';
 const LINK = `sheaf://sign-in?token=${TOKEN}`;

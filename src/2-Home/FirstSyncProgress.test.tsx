@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { TestPhone } from '../../test/TestPhone';
-import { buildLogEntry } from '../../test/builders';
+import { buildLogEntry, DEFAULT_NOW } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
 import { launchApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
-import { DEFAULT_NOW, startServer } from '../../test/startServer';
+import { startServer } from '../../test/startServer';
 import { startSession } from '../state/sessionThunks';
 
 /** A phone that has signed in, and a failing server that holds two entries of one hour. */

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildReport } from '../../test/builders';
+import { expectServerRecords } from '../../test/expectServerRecords';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, typeInto } from '../../test/screenActions';
 
@@ -36,10 +37,6 @@ test('typed-in hours sync without becoming a report', async () => {
 
   await enterPriorHours('September', '52');
 
-  await waitFor(() =>
-    expect(server.records.listRecords('monthSettings')).toMatchObject([
-      { month: '2025-09', priorHours: 52 },
-    ]),
-  );
+  await expectServerRecords(server, 'monthSettings', [{ month: '2025-09', priorHours: 52 }]);
   expect(server.records.listRecords('reports')).toEqual([]);
 });

@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildReport } from '../../test/builders';
+import { expectServerRecords } from '../../test/expectServerRecords';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, pressControl } from '../../test/screenActions';
 import type { ServerOptions } from '../../test/startServer';
@@ -82,11 +83,7 @@ test('a timer left overnight takes a corrected time for the day it started', asy
   await pressButton('Save');
 
   await screen.findByText('Activity saved');
-  await waitFor(() =>
-    expect(server.records.listRecords('logEntries')).toMatchObject([
-      { date: '2026-04-03', minutes: 120 },
-    ]),
-  );
+  await expectServerRecords(server, 'logEntries', [{ date: '2026-04-03', minutes: 120 }]);
 });
 
 test('a timer that started in a submitted month can be logged for today', async () => {
@@ -100,9 +97,5 @@ test('a timer that started in a submitted month can be logged for today', async 
   await pressButton('Save');
 
   await screen.findByText('Activity saved');
-  await waitFor(() =>
-    expect(server.records.listRecords('logEntries')).toMatchObject([
-      { date: '2026-04-01', minutes: 120 },
-    ]),
-  );
+  await expectServerRecords(server, 'logEntries', [{ date: '2026-04-01', minutes: 120 }]);
 });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildContact, buildLogEntry, buildReport, buildVisit } from '../../test/builders';
+import { expectServerRecords } from '../../test/expectServerRecords';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, pressControl, typeInto, unsubmitOpenReport } from '../../test/screenActions';
 import type { ServerOptions } from '../../test/startServer';
@@ -21,11 +22,7 @@ test('a new entry is dated today on the phone', async () => {
   await pressControl('radio', '2 h');
   await saveEntry();
 
-  await waitFor(() =>
-    expect(server.records.listRecords('logEntries')).toMatchObject([
-      { date: '2026-04-03', minutes: 120 },
-    ]),
-  );
+  await expectServerRecords(server, 'logEntries', [{ date: '2026-04-03', minutes: 120 }]);
 });
 
 test('an untouched form moves to the new day at midnight', async () => {
@@ -53,11 +50,7 @@ test('another day can be picked', async () => {
   await pressButton('Add 15 min');
   await saveEntry();
 
-  await waitFor(() =>
-    expect(server.records.listRecords('logEntries')).toMatchObject([
-      { date: '2026-03-05', minutes: 15 },
-    ]),
-  );
+  await expectServerRecords(server, 'logEntries', [{ date: '2026-03-05', minutes: 15 }]);
 });
 
 test('a double tap on Save stores one entry', async () => {
@@ -173,11 +166,7 @@ describe('on 31 March, after March was submitted', () => {
     await screen.findByText('March after saving');
     await saveEntry();
 
-    await waitFor(() =>
-      expect(server.records.listRecords('logEntries')).toMatchObject([
-        { date: '2026-03-31', minutes: 60 },
-      ]),
-    );
+    await expectServerRecords(server, 'logEntries', [{ date: '2026-03-31', minutes: 60 }]);
   });
 });
 
@@ -199,11 +188,9 @@ describe('a stored entry', () => {
     await pressControl('radio', '3 h');
     await saveEntry();
 
-    await waitFor(() =>
-      expect(server.records.listRecords('logEntries')).toMatchObject([
-        { id: entry.id, minutes: 180, note: 'Letter writing' },
-      ]),
-    );
+    await expectServerRecords(server, 'logEntries', [
+      { id: entry.id, minutes: 180, note: 'Letter writing' },
+    ]);
   });
 
   test('can be deleted', async () => {
@@ -212,9 +199,7 @@ describe('a stored entry', () => {
     await pressButton('Delete entry');
 
     await screen.findByText('Entry deleted');
-    await waitFor(() =>
-      expect(server.records.listRecords('logEntries')).toMatchObject([{ deleted: true }]),
-    );
+    await expectServerRecords(server, 'logEntries', [{ deleted: true }]);
   });
 
   test('returns with its note after Undo', async () => {
@@ -223,10 +208,6 @@ describe('a stored entry', () => {
     await pressButton('Delete entry');
     await pressButton('Undo');
 
-    await waitFor(() =>
-      expect(server.records.listRecords('logEntries')).toMatchObject([
-        { deleted: false, note: 'Letter writing' },
-      ]),
-    );
+    await expectServerRecords(server, 'logEntries', [{ deleted: false, note: 'Letter writing' }]);
   });
 });

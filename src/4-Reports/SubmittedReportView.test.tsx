@@ -1,5 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildReport } from '../../test/builders';
+import { expectServerRecords } from '../../test/expectServerRecords';
 import { renderSignedInApp } from '../../test/renderApp';
 import { pressButton, unsubmitOpenReport } from '../../test/screenActions';
 import type { Report } from '../domain/records';
@@ -53,11 +54,7 @@ test('Unsubmit turns the report into a draft on the server', async () => {
 
   await reopenForm();
 
-  await waitFor(() =>
-    expect(server.records.listRecords('reports')).toMatchObject([
-      { status: 'draft', submittedAt: null },
-    ]),
-  );
+  await expectServerRecords(server, 'reports', [{ status: 'draft', submittedAt: null }]);
 });
 
 test('figures that were typed can be restored after Unsubmit', async () => {

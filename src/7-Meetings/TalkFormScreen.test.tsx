@@ -1,9 +1,8 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildMember, buildTalk } from '../../test/builders';
+import { expectServerRecords } from '../../test/expectServerRecords';
 import { renderSignedInApp, type AppOptions } from '../../test/renderApp';
 import { pressButton, pressControl, typeInto } from '../../test/screenActions';
-import type { InMemoryServer } from '../../test/server/InMemoryServer';
-import type { Talk } from '../domain/records';
 
 const talk = buildTalk();
 
@@ -30,10 +29,6 @@ async function pickStart(date: string, time: string) {
   await typeInto('Picked time', time);
 }
 
-function expectServerTalks(server: InMemoryServer, expected: Partial<Talk>[]) {
-  return waitFor(() => expect(server.records.listRecords('talks')).toMatchObject(expected));
-}
-
 test('sends a new talk without surrounding spaces', async () => {
   const { server } = await openNewTalk();
 
@@ -42,7 +37,7 @@ test('sends a new talk without surrounding spaces', async () => {
   await typeInto('Speaker’s congregation', ' ');
   await pressButton('Save talk');
 
-  await expectServerTalks(server, [
+  await expectServerRecords(server, 'talks', [
     { title: 'Honesty at work', speaker: 'Joseph Amadi', originCongregation: null },
   ]);
 });
@@ -56,7 +51,7 @@ test('reads the picked time as congregation time on a phone in another zone', as
   await pickStart('2026-11-01', '10:00');
   await pressButton('Save talk');
 
-  await expectServerTalks(server, [{ date: '2026-11-01T15:00:00.000Z' }]);
+  await expectServerRecords(server, 'talks', [{ date: '2026-11-01T15:00:00.000Z' }]);
 });
 
 test('suggests the same local time a week after the latest talk, across a clock change', async () => {
@@ -66,7 +61,7 @@ test('suggests the same local time a week after the latest talk, across a clock 
   await typeInto('Title', 'Honesty at work');
   await pressButton('Save talk');
 
-  await expectServerTalks(server, [latestTalk, { date: '2026-11-01T14:30:00.000Z' }]);
+  await expectServerRecords(server, 'talks', [latestTalk, { date: '2026-11-01T14:30:00.000Z' }]);
 });
 
 test('refuses a time that daylight saving skips', async () => {
@@ -103,7 +98,9 @@ test('sends an edit under the id of the talk', async () => {
   await typeInto('Speaker', 'Joseph Amadi');
   await pressButton('Save talk');
 
-  await expectServerTalks(server, [{ id: talk.id, date: talk.date, speaker: 'Joseph Amadi' }]);
+  await expectServerRecords(server, 'talks', [
+    { id: talk.id, date: talk.date, speaker: 'Joseph Amadi' },
+  ]);
 });
 
 test('stores no edit for an unchanged form', async () => {
@@ -121,7 +118,7 @@ test('deletes a talk after confirmation', async () => {
   await pressButton('Delete talk');
   await pressButton('Delete for everyone');
 
-  await expectServerTalks(server, [{ id: talk.id, deleted: true }]);
+  await expectServerRecords(server, 'talks', [{ id: talk.id, deleted: true }]);
   expect(await screen.findByText('No talks planned yet')).toBeOnTheScreen();
 });
 

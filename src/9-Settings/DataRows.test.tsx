@@ -1,10 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone } from '../../test/TestPhone';
 import { buildLogEntry, buildReport } from '../../test/builders';
 import { launchApp, renderSignedInApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
 import { buildErrorResponse } from '../../test/server/routes';
-import { startServer } from '../../test/startServer';
 import { exportLocalData } from '../state/accountThunks';
 
 async function openSettings() {
@@ -19,7 +18,7 @@ async function confirmDeletion() {
 }
 
 test("an export's copy is deleted at the next launch", async () => {
-  const phone = await signInPhone(await startServer());
+  const phone = await createSyncedPhone();
   await phone.store.dispatch(exportLocalData());
 
   launchApp(phone.services);
@@ -38,7 +37,7 @@ test('signing out erases the database', async () => {
 });
 
 test('signing out first names the changes that have not synced', async () => {
-  const phone = await signInPhone(await startServer());
+  const phone = await createSyncedPhone();
   await phone.saveRecord('logEntries', buildLogEntry());
   await phone.saveRecord('logEntries', buildLogEntry());
   await phone.saveRecord('reports', buildReport({ month: '2026-03' }));

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { signInPhone, type TestPhone } from '../../test/TestPhone';
+import { createSyncedPhone, signInPhone, type TestPhone } from '../../test/TestPhone';
 import { buildLogEntry, buildTalk } from '../../test/builders';
 import { launchApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
@@ -21,7 +21,7 @@ async function openWithRejectedTalk() {
 }
 
 test('an entry saved offline is listed as waiting', async () => {
-  const phone = await signInPhone(await startServer());
+  const phone = await createSyncedPhone();
   await phone.saveRecord('logEntries', buildLogEntry({ date: '2026-04-02', minutes: 150 }));
   phone.services.connectivity.setOnline(false);
 

@@ -5,7 +5,6 @@ import { launchApp } from '../../test/renderApp';
 import { pressButton } from '../../test/screenActions';
 import { buildErrorResponse } from '../../test/server/routes';
 import { startServer } from '../../test/startServer';
-import { exportLocalData } from '../state/accountThunks';
 
 /** The contact has synced, so its photo is the only thing that the server lacks. */
 async function createPhoneWithUnsyncedPhoto() {
@@ -45,9 +44,7 @@ test('signing out warns about the photo', async () => {
 test('the data export holds the photo', async () => {
   const phone = await createPhoneWithUnsyncedPhoto();
 
-  await phone.store.dispatch(exportLocalData());
+  const { contacts, photos } = await phone.readExport();
 
-  const [file] = phone.services.shareSheet.sharedFiles;
-  const { contacts, photos } = JSON.parse(Buffer.from(file.base64, 'base64').toString());
   expect(photos).toMatchObject([{ id: contacts[0].photoId, base64: PHOTO_BASE64 }]);
 });

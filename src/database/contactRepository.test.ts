@@ -1,7 +1,7 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone } from '../../test/TestPhone';
 import { buildContact, buildVisit } from '../../test/builders';
 import { listPhotos, PHOTO_BASE64, saveContactWithPhoto } from '../../test/photos';
-import { startServer, type ServerOptions } from '../../test/startServer';
+import type { ServerOptions } from '../../test/startServer';
 import type { Contact } from '../domain/records';
 import { deleteContact, editContact, listContacts, listTopics } from './contactRepository';
 import { ROWS_PER_STATEMENT } from './recordRepository';
@@ -11,7 +11,7 @@ const contact = buildContact({ topics: ['Prayer'], nextVisitAt: '2026-04-10' });
 const visit = buildVisit({ contactId: contact.id, note: 'Works night shifts' });
 
 async function createPhone(options: ServerOptions = { contacts: [contact], visits: [visit] }) {
-  return signInPhone(await startServer(options));
+  return createSyncedPhone(options);
 }
 
 function buildEdit(initial: Contact, changes: Partial<Contact>) {

@@ -1,4 +1,4 @@
-import { signInPhone, type TestPhone } from '../../test/TestPhone';
+import { createSyncedPhone, type TestPhone } from '../../test/TestPhone';
 import {
   buildCongregation,
   buildContact,
@@ -6,15 +6,11 @@ import {
   buildMember,
   buildVisit,
 } from '../../test/builders';
-import { startServer, type ServerOptions } from '../../test/startServer';
+import type { ServerOptions } from '../../test/startServer';
 import { getCurrentMonthSummary, getMonthRecords, listStudyNames } from './monthRepository';
 
-async function createPhone(records: ServerOptions) {
-  return signInPhone(await startServer(records));
-}
-
 async function loadMonthRecords(records: ServerOptions) {
-  return (await createPhone(records)).database.runQuery(getMonthRecords);
+  return (await createSyncedPhone(records)).database.runQuery(getMonthRecords);
 }
 
 test("a month's entries are added up, with credit apart", async () => {
@@ -66,7 +62,7 @@ test('deleted entries and visits are not counted', async () => {
 });
 
 test("the current month's summary follows midnight on the phone without a save", async () => {
-  const { database, services } = await createPhone({
+  const { database, services } = await createSyncedPhone({
     now: '2026-04-01T04:00:00.000Z',
     logEntries: [buildLogEntry({ date: '2026-03-31', minutes: 12 * 60 })],
   });
@@ -85,7 +81,7 @@ describe('with a study visited three times, a study not visited and a visited ac
   beforeEach(async () => {
     const visitedStudy = buildContact({ label: 'Ana', status: 'study' });
     const activeContact = buildContact({ label: 'Carl', status: 'active' });
-    phone = await createPhone({
+    phone = await createSyncedPhone({
       contacts: [visitedStudy, buildContact({ label: 'Ben', status: 'study' }), activeContact],
       visits: [visitedStudy, visitedStudy, visitedStudy, activeContact].map(({ id }) =>
         buildVisit({ contactId: id, date: '2026-03-10' }),

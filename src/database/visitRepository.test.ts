@@ -1,6 +1,5 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone } from '../../test/TestPhone';
 import { buildContact, buildVisit } from '../../test/builders';
-import { startServer } from '../../test/startServer';
 import type { Contact, Visit } from '../domain/records';
 import { addVisit, deleteVisit, editVisit, restoreVisit } from './visitRepository';
 
@@ -9,7 +8,7 @@ const visit = buildVisit({ contactId: contact.id, date: '2026-04-03', topic: 'Ho
 const topicEdit = { id: visit.id, initial: visit, edited: { ...visit, topic: 'Peace' } };
 
 async function createPhone(contactFields: Partial<Contact>, visits: Visit[] = []) {
-  return signInPhone(await startServer({ contacts: [{ ...contact, ...contactFields }], visits }));
+  return createSyncedPhone({ contacts: [{ ...contact, ...contactFields }], visits });
 }
 
 test("a visit adds its topic to the contact's", async () => {

@@ -1,29 +1,21 @@
 import { buildCongregation, buildMember } from '../../test/builders';
-import { buildEntryTotals, buildStoredReport, buildSummaryInput } from '../../test/summaryBuilders';
+import {
+  buildEntryTotals,
+  buildReportValues,
+  buildStoredReport,
+  buildSummaryInput,
+} from '../../test/summaryBuilders';
 import { summarizeMonth, type SummaryInput } from './monthSummary';
 import {
   canUnsubmit,
   createSubmittedReport,
   getReportFigures,
   getReportPrefill,
-  type ReportValues,
   validateReport,
 } from './reports';
 
 function summarizeMarch(overrides: Partial<SummaryInput> = {}) {
   return summarizeMonth(buildSummaryInput(overrides), '2026-03');
-}
-
-function buildValues(overrides: Partial<ReportValues> = {}): ReportValues {
-  return {
-    participated: true,
-    hours: 0,
-    creditHours: 0,
-    returnVisits: 0,
-    studies: 0,
-    comments: '',
-    ...overrides,
-  };
 }
 
 describe('the prefill', () => {
@@ -78,29 +70,31 @@ describe('the prefill', () => {
 
 describe('validation', () => {
   test('requires a publisher to say whether they took part', () => {
-    expect(validateReport(buildValues({ participated: null }), 'publisher')).toBe(
+    expect(validateReport(buildReportValues({ participated: null }), 'publisher')).toBe(
       'participation_required',
     );
   });
 
   test('requires no hours of a publisher', () => {
-    expect(validateReport(buildValues({ hours: null }), 'publisher')).toBeNull();
+    expect(validateReport(buildReportValues({ hours: null }), 'publisher')).toBeNull();
   });
 
   test.each(['assistant', 'regular'] as const)('requires hours in the role %s', role => {
-    expect(validateReport(buildValues({ hours: null }), role)).toBe('hours_required');
+    expect(validateReport(buildReportValues({ hours: null }), role)).toBe('hours_required');
   });
 
   test('requires no hours of a regular who did not take part', () => {
-    expect(validateReport(buildValues({ participated: false, hours: null }), 'regular')).toBeNull();
+    expect(
+      validateReport(buildReportValues({ participated: false, hours: null }), 'regular'),
+    ).toBeNull();
   });
 
   test.each(['hours', 'creditHours', 'returnVisits', 'studies'])(
     'refuses No with %s above 0',
     field => {
-      expect(validateReport(buildValues({ participated: false, [field]: 1 }), 'regular')).toBe(
-        'figures_without_participation',
-      );
+      expect(
+        validateReport(buildReportValues({ participated: false, [field]: 1 }), 'regular'),
+      ).toBe('figures_without_participation');
     },
   );
 });
@@ -114,7 +108,7 @@ describe('a submitted report', () => {
   ])('confirmed at %s has the status %s', (instant, expected) => {
     const report = createSubmittedReport(
       summarizeMarch(),
-      buildValues(),
+      buildReportValues(),
       congregation,
       new Date(instant),
     );
@@ -134,7 +128,7 @@ describe('a submitted report', () => {
 
     const report = createSubmittedReport(
       summarizeMarch({ member }),
-      buildValues({ hours: 30 }),
+      buildReportValues({ hours: 30 }),
       congregation,
       now,
     );
@@ -143,9 +137,9 @@ describe('a submitted report', () => {
   });
 
   test('counts hours as taking part when the question is unanswered', () => {
-    expect(getReportFigures(buildValues({ participated: null, hours: 50 })).participated).toBe(
-      true,
-    );
+    expect(
+      getReportFigures(buildReportValues({ participated: null, hours: 50 })).participated,
+    ).toBe(true);
   });
 
   test.each([

@@ -1,3 +1,4 @@
+import { MILLISECONDS_PER_MINUTE } from './duration';
 import {
   formatElapsedTime,
   getElapsedMilliseconds,
@@ -8,24 +9,25 @@ import {
   startTimer,
 } from './timer';
 
-const MINUTE = 60_000;
 const START_TIME = Date.parse('2026-04-14T13:00:00Z');
 
 function getTimeAfter(minutes: number) {
-  return new Date(START_TIME + minutes * MINUTE);
+  return new Date(START_TIME + minutes * MILLISECONDS_PER_MINUTE);
 }
 
 const runningTimer = startTimer(null, getTimeAfter(0), '2026-04-14');
 
 test('a running timer measures from its start', () => {
-  expect(getElapsedMilliseconds(runningTimer, getTimeAfter(100))).toBe(100 * MINUTE);
+  expect(getElapsedMilliseconds(runningTimer, getTimeAfter(100))).toBe(
+    100 * MILLISECONDS_PER_MINUTE,
+  );
 });
 
 test('a pause is not measured', () => {
   const pausedTimer = pauseTimer(runningTimer, getTimeAfter(20));
   const resumedTimer = startTimer(pausedTimer, getTimeAfter(50), '2026-04-14');
 
-  expect(getElapsedMilliseconds(resumedTimer, getTimeAfter(60))).toBe(30 * MINUTE);
+  expect(getElapsedMilliseconds(resumedTimer, getTimeAfter(60))).toBe(30 * MILLISECONDS_PER_MINUTE);
 });
 
 test('a clock that moves back does not make the timer negative', () => {
@@ -41,7 +43,9 @@ describe('after 1 h 40 min', () => {
   const timer = pauseTimer(runningTimer, now);
 
   test('saving 1 h 30 min leaves 10 minutes on the timer', () => {
-    expect(getTimerRemainder(timer, 90, now)?.accumulatedMilliseconds).toBe(10 * MINUTE);
+    expect(getTimerRemainder(timer, 90, now)?.accumulatedMilliseconds).toBe(
+      10 * MILLISECONDS_PER_MINUTE,
+    );
   });
 
   test.each([60, 105])('saving a corrected %i minutes clears the timer', savedMinutes => {
@@ -73,5 +77,5 @@ describe('on the next day', () => {
 });
 
 test('elapsed time does not wrap after 24 hours', () => {
-  expect(formatElapsedTime((25 * 60 + 7) * MINUTE + 9_500)).toBe('25:07:09');
+  expect(formatElapsedTime((25 * 60 + 7) * MILLISECONDS_PER_MINUTE + 9_500)).toBe('25:07:09');
 });

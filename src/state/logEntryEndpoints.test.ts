@@ -1,6 +1,5 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone } from '../../test/TestPhone';
 import { buildLogEntry, buildReport } from '../../test/builders';
-import { startServer } from '../../test/startServer';
 import { logEntryEndpoints } from './logEntryEndpoints';
 
 const { saveLogEntry, deleteLogEntry } = logEntryEndpoints.endpoints;
@@ -9,7 +8,7 @@ describe('on a date that holds 23 hours of credit', () => {
   const entry = buildLogEntry({ date: '2026-04-02', minutes: 23 * 60, isCredit: true });
 
   test('another two hours are refused', async () => {
-    const { store } = await signInPhone(await startServer({ logEntries: [entry] }));
+    const { store } = await createSyncedPhone({ logEntries: [entry] });
 
     const { error } = await store.dispatch(
       saveLogEntry.initiate(buildLogEntry({ date: entry.date, minutes: 120 })),
@@ -19,7 +18,7 @@ describe('on a date that holds 23 hours of credit', () => {
   });
 
   test('the entry itself can grow to 24 hours', async () => {
-    const phone = await signInPhone(await startServer({ logEntries: [entry] }));
+    const phone = await createSyncedPhone({ logEntries: [entry] });
 
     await phone.store.dispatch(saveLogEntry.initiate({ ...entry, minutes: 24 * 60 }));
 
@@ -40,7 +39,7 @@ describe('once March is submitted', () => {
     ['moving an entry out of March', { ...marchEntry, date: '2026-04-01' }],
     ['moving an entry into March', { ...aprilEntry, date: '2026-03-31' }],
   ])('%s is refused', async (_, entry) => {
-    const { store } = await signInPhone(await startServer(records));
+    const { store } = await createSyncedPhone(records);
 
     const { error } = await store.dispatch(saveLogEntry.initiate(entry));
 
@@ -48,7 +47,7 @@ describe('once March is submitted', () => {
   });
 
   test('deleting an entry of March is refused', async () => {
-    const { store } = await signInPhone(await startServer(records));
+    const { store } = await createSyncedPhone(records);
 
     const { error } = await store.dispatch(deleteLogEntry.initiate(marchEntry.id));
 
@@ -58,7 +57,7 @@ describe('once March is submitted', () => {
 
 test('a deleted entry keeps no note', async () => {
   const entry = buildLogEntry({ note: 'Hill Road' });
-  const phone = await signInPhone(await startServer({ logEntries: [entry] }));
+  const phone = await createSyncedPhone({ logEntries: [entry] });
 
   await phone.store.dispatch(deleteLogEntry.initiate(entry.id));
 

@@ -1,4 +1,4 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone, signInPhone } from '../../test/TestPhone';
 import { buildReport } from '../../test/builders';
 import { startServer } from '../../test/startServer';
 import { buildEntryTotals, buildSummaryInput } from '../../test/summaryBuilders';
@@ -15,7 +15,7 @@ function buildSubmission(month: string, duration: string) {
 }
 
 test('December can be submitted on 31 December with 45 of 50 hours', async () => {
-  const phone = await signInPhone(await startServer({ now: '2026-12-31T15:00:00.000Z' }));
+  const phone = await createSyncedPhone({ now: '2026-12-31T15:00:00.000Z' });
 
   await phone.store.dispatch(submitReport.initiate(buildSubmission('2026-12', '45:00')));
 
@@ -23,7 +23,7 @@ test('December can be submitted on 31 December with 45 of 50 hours', async () =>
 });
 
 test('a report that has not opened is refused', async () => {
-  const { store } = await signInPhone(await startServer({ now: '2026-12-30T15:00:00.000Z' }));
+  const { store } = await createSyncedPhone({ now: '2026-12-30T15:00:00.000Z' });
 
   const { error } = await store.dispatch(
     submitReport.initiate(buildSubmission('2026-12', '45:00')),
@@ -33,9 +33,9 @@ test('a report that has not opened is refused', async () => {
 });
 
 test('a submitted report is not overwritten by a second submission', async () => {
-  const phone = await signInPhone(
-    await startServer({ reports: [buildReport({ month: '2026-03', hours: 10 })] }),
-  );
+  const phone = await createSyncedPhone({
+    reports: [buildReport({ month: '2026-03', hours: 10 })],
+  });
 
   await phone.store.dispatch(submitReport.initiate(buildSubmission('2026-03', '45:00')));
 

@@ -1,7 +1,7 @@
 import { signInPhone, TestPhone } from '../../test/TestPhone';
-import { buildLogEntry, buildMember } from '../../test/builders';
+import { buildLogEntry, buildMember, DEFAULT_NOW } from '../../test/builders';
 import { createTestServices } from '../../test/createTestServices';
-import { DEFAULT_NOW, startServer } from '../../test/startServer';
+import { startServer } from '../../test/startServer';
 import { selectSessionStatus } from './sessionSlice';
 import { signOut, startSession } from './sessionThunks';
 import { updateSettings } from './settingsSlice';

@@ -1,4 +1,4 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone, signInPhone } from '../../test/TestPhone';
 import { buildLogEntry, buildReport, buildTalk } from '../../test/builders';
 import { startServer } from '../../test/startServer';
 import { syncEndpoints } from '../state/syncEndpoints';
@@ -69,7 +69,7 @@ describe('a pending entry', () => {
 });
 
 test('a report sent before it opens is rejected with the reason', async () => {
-  const phone = await signInPhone(await startServer());
+  const phone = await createSyncedPhone();
   await phone.saveRecord('reports', buildReport({ month: '2026-04', status: 'submitted' }));
 
   await phone.runSync();

@@ -1,4 +1,4 @@
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone, signInPhone } from '../../test/TestPhone';
 import { buildContact, buildLogEntry, buildReport, buildVisit } from '../../test/builders';
 import { startServer } from '../../test/startServer';
 
@@ -59,7 +59,7 @@ test('a contact is pushed before its visits when they need two batches', async (
 });
 
 test("the server's report replaces the one that was sent", async () => {
-  const phone = await signInPhone(await startServer());
+  const phone = await createSyncedPhone();
   await phone.saveRecord('reports', buildReport({ status: 'submitted', receivedAt: null }));
 
   await phone.runSync();

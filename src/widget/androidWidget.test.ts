@@ -1,8 +1,7 @@
 import { AppRegistry } from 'react-native';
-import { signInPhone } from '../../test/TestPhone';
+import { createSyncedPhone } from '../../test/TestPhone';
 import { buildLogEntry } from '../../test/builders';
 import type { TestServices } from '../../test/createTestServices';
-import { startServer } from '../../test/startServer';
 import { signOut } from '../state/sessionThunks';
 import { androidWidget, registerWidgetTask } from './androidWidget';
 
@@ -38,7 +37,7 @@ async function runWidgetTask(services: TestServices) {
 
 async function createPhone() {
   const logEntries = [buildLogEntry({ date: '2026-04-02', minutes: 750 })];
-  return signInPhone(await startServer({ logEntries }));
+  return createSyncedPhone({ logEntries });
 }
 
 describe('while the app is closed', () => {

@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
+import { DEFAULT_NOW } from '../builders';
 import { api as devApi, createCongregation, listMail } from '../e2e/support/devApi';
 import { API_URL } from '../e2e/support/environment';
-import { DEFAULT_NOW, startServer } from '../startServer';
+import { startServer } from '../startServer';
 
 // Each `createMember` takes a role, or null for an account that is no member.
 export const SERVERS = [

@@ -1,8 +1,6 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
+import { DEFAULT_NOW } from '../../builders';
 import { api, type Account } from './devApi';
-
-/** 11:00 on Friday 3 April in New York: March's report is due on 20 April. */
-const DEFAULT_NOW = '2026-04-03T15:00:00.000Z';
 
 interface Fixtures {
   /** The instant at which every clock stands when a test starts. */

@@ -2,10 +2,10 @@ import { listUnsyncedRecords } from '../../../src/database/syncRepository';
 import type { TypedRecord } from '../../../src/domain/syncedRecords';
 import { startSession } from '../../../src/state/sessionThunks';
 import { TestPhone } from '../../TestPhone';
+import { DEFAULT_NOW } from '../../builders';
 import { addCleanupTask } from '../../cleanup';
 import { createTestServices } from '../../createTestServices';
 import { api as devApi } from '../../e2e/support/devApi';
-import { DEFAULT_NOW } from '../../startServer';
 import { FaultProxy } from './FaultProxy';
 import { EDITS } from './edits';
 

@@ -14,6 +14,7 @@ import {
   buildTalk,
   buildVisit,
 } from '../../builders';
+import { buildReportValues } from '../../summaryBuilders';
 
 const CONGREGATION = buildCongregation();
 // On 3 April, February is past its deadline and March is due.
@@ -90,14 +91,7 @@ export const EDITS = {
       reportingRole: 'publisher',
       prefilledHours: 0,
     };
-    const values = {
-      participated: true,
-      hours: value,
-      creditHours: 0,
-      returnVisits: 0,
-      studies: 0,
-      comments: '',
-    };
+    const values = buildReportValues({ hours: value });
     return submitReport(transaction, { summary, values }, CONGREGATION, now);
   },
   unsubmitReport: (transaction, value, now) =>

@@ -1,6 +1,6 @@
 // The conflict rules, stated apart from the code under test.
 import { getRecordKey, RECORD_TYPES } from '../../../src/domain/syncedRecords';
-import { DEFAULT_NOW } from '../../startServer';
+import { DEFAULT_NOW } from '../../builders';
 import type { SimulatedPhone } from './SimulatedPhone';
 
 /** For each type, the field that the simulation's edits vary. */

@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { getSessionClient } from '../../../src/state/sessionClient';
+import { DEFAULT_NOW } from '../../builders';
 import { runCleanupTasks } from '../../cleanup';
 import { api as devApi } from '../../e2e/support/devApi';
-import { DEFAULT_NOW } from '../../startServer';
 import { createSimulatedPhone } from './SimulatedPhone';
 import { EDITS } from './edits';
 import {
