@@ -1,5 +1,5 @@
 import { buildReport } from '../builders';
-import { submitOpenReport } from './support/activity';
+import { logTypedDuration, submitOpenReport } from './support/activity';
 import { createCongregation, signInToApi } from './support/devApi';
 import {
   expect,
@@ -9,7 +9,7 @@ import {
   pressButton,
   test,
 } from './support/fixtures';
-import { expectReportCounts, readSharedContent } from './support/secretary';
+import { expectReportCounts, openMembers, readSharedContent } from './support/secretary';
 
 function createThreeMembers() {
   return createCongregation([
@@ -43,10 +43,7 @@ test("time logged offline reaches the secretary's screen and CSV file", async ({
   const phone = await openPhone(regular);
 
   await phone.context().setOffline(true);
-  await pressButton(phone, 'Log');
-  await phone.getByRole('textbox', { name: 'Hours' }).fill('2');
-  await phone.getByRole('textbox', { name: 'Minutes' }).fill('30');
-  await pressButton(phone, 'Save');
+  await logTypedDuration(phone, { hours: '2', minutes: '30' });
   await expect(getVisibleText(phone, 'Pending 1')).toBeVisible();
   await phone.context().setOffline(false);
   await expectSynced(phone);
@@ -77,8 +74,7 @@ test("a paper report appears on the member's open phone with who entered it", as
 test("an earlier month entered from a member's record is in its export", async ({ openPhone }) => {
   const [secretary] = await createThreeMembers();
   const phone = await openPhone(secretary);
-  await openSection(phone, 'Secretary');
-  await openSection(phone, 'Members');
+  await openMembers(phone);
   await pressButton(phone, /José Muñoz/);
   await pressButton(phone, /Member record/);
 

@@ -2,7 +2,7 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/schemas';
 import { buildTalk } from '../builders';
-import { createMemberWithLog, submitOpenReport } from './support/activity';
+import { createMemberWithLog, logPresetDuration, submitOpenReport } from './support/activity';
 import { signInToApi, type Account } from './support/devApi';
 import {
   expect,
@@ -32,9 +32,7 @@ test("an entry appears on the member's other phone", async ({ openPhone }) => {
   await openSection(observedPhone, 'History');
   const phone = await openPhone(account);
 
-  await pressButton(phone, 'Log');
-  await phone.getByRole('radio', { name: '2 h', exact: true }).click();
-  await pressButton(phone, 'Save');
+  await logPresetDuration(phone, '2 h');
 
   await expect(observedPhone.getByRole('radio', { name: 'April 2026: 2 h' })).toBeVisible();
 });

@@ -1,5 +1,10 @@
-import { createMemberWithLog, pullServerRecords } from './support/activity';
-import { expect, expectSynced, getVisibleText, pressButton, test } from './support/fixtures';
+import {
+  createMemberWithLog,
+  logPresetDuration,
+  logTypedDuration,
+  pullServerRecords,
+} from './support/activity';
+import { expect, expectSynced, getVisibleText, test } from './support/fixtures';
 
 test('acceptance 1: an entry logged offline shows at once and syncs on reconnecting', async ({
   openPhone,
@@ -8,10 +13,7 @@ test('acceptance 1: an entry logged offline shows at once and syncs on reconnect
   await phone.context().setOffline(true);
   await expect(getVisibleText(phone, 'Offline')).toBeVisible();
 
-  await pressButton(phone, 'Log');
-  await phone.getByRole('textbox', { name: 'Hours' }).fill('2');
-  await phone.getByRole('textbox', { name: 'Minutes' }).fill('30');
-  await pressButton(phone, 'Save');
+  await logTypedDuration(phone, { hours: '2', minutes: '30' });
 
   await expect(getVisibleText(phone, '2.5 h')).toBeVisible();
   await expect(getVisibleText(phone, 'Pending 1')).toBeVisible();
@@ -24,9 +26,7 @@ test('acceptance 1: an entry logged offline shows at once and syncs on reconnect
 test('logging 2 h takes three taps from Home', async ({ openPhone }) => {
   const phone = await openPhone(await createMemberWithLog('publisher'));
 
-  await pressButton(phone, 'Log');
-  await phone.getByRole('radio', { name: '2 h' }).click();
-  await pressButton(phone, 'Save');
+  await logPresetDuration(phone, '2 h');
 
   await expect(phone.getByRole('group', { name: 'Hours: 2 h' })).toBeVisible();
 });
@@ -38,9 +38,7 @@ test('an entry of 1 March from Auckland adds nothing to February in Honolulu', a
   await clock.setNow('2026-02-28T21:00:00.000Z');
   const account = await createMemberWithLog('publisher');
   const aucklandPhone = await openPhone(account, { timezoneId: 'Pacific/Auckland' });
-  await pressButton(aucklandPhone, 'Log');
-  await aucklandPhone.getByRole('radio', { name: '2 h' }).click();
-  await pressButton(aucklandPhone, 'Save');
+  await logPresetDuration(aucklandPhone, '2 h');
   await expect
     .poll(() => pullServerRecords(account))
     .toMatchObject({ logEntries: [{ date: '2026-03-01' }] });

@@ -1,22 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import type { Page } from '@playwright/test';
 import { createCongregation, listMail } from './support/devApi';
-import {
-  expect,
-  expectSynced,
-  getVisibleText,
-  openSection,
-  pressButton,
-  test,
-} from './support/fixtures';
+import { expect, expectSynced, getVisibleText, pressButton, test } from './support/fixtures';
+import { openMembers } from './support/secretary';
 
 const DAVID = { displayName: 'David Whitlock', role: 'secretary' } as const;
 const RUTH = { displayName: 'Ruth Okafor', role: 'publisher' } as const;
-
-async function openMembers(phone: Page) {
-  await openSection(phone, 'Secretary');
-  await openSection(phone, 'Members');
-}
 
 test('an invited member signs in with the mailed code and shows as joined', async ({
   openPhone,

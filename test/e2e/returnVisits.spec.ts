@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { buildContact, buildVisit } from '../builders';
+import { pullServerRecords } from './support/activity';
 import { createCongregation, signInToApi, type Account } from './support/devApi';
 import { API_URL } from './support/environment';
 import {
@@ -78,8 +79,10 @@ test('acceptance 6: a deleted contact is gone on a second phone', async ({ openP
 
   await expect(getVisibleText(phone, 'No return visits yet')).toBeVisible();
   await expect(getVisibleText(secondPhone, 'No return visits yet')).toBeVisible();
-  const { data } = await api.get('/sync/pull?since=0');
-  expect(data.visits).toMatchObject([{ deleted: true }, { deleted: true }]);
+  expect((await pullServerRecords(account)).visits).toMatchObject([
+    { deleted: true },
+    { deleted: true },
+  ]);
 });
 
 test("today's visit prefills the log entry's count", async ({ openPhone }) => {

@@ -32,3 +32,20 @@ export async function submitOpenReport(phone: Page): Promise<void> {
   await pressButton(phone, 'Submit report');
   await pressButton(phone, 'Confirm and submit');
 }
+
+/** Logs one of the preset durations, such as "2 h", from Home. */
+export async function logPresetDuration(phone: Page, duration: string): Promise<void> {
+  await pressButton(phone, 'Log');
+  await phone.getByRole('radio', { name: duration, exact: true }).click();
+  await pressButton(phone, 'Save');
+}
+
+export async function logTypedDuration(
+  phone: Page,
+  duration: { hours: string; minutes: string },
+): Promise<void> {
+  await pressButton(phone, 'Log');
+  await phone.getByRole('textbox', { name: 'Hours' }).fill(duration.hours);
+  await phone.getByRole('textbox', { name: 'Minutes' }).fill(duration.minutes);
+  await pressButton(phone, 'Save');
+}

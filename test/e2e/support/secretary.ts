@@ -1,6 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, pressButton } from './fixtures';
+import { expect, openSection, pressButton } from './fixtures';
+
+export async function openMembers(phone: Page): Promise<void> {
+  await openSection(phone, 'Secretary');
+  await openSection(phone, 'Members');
+}
 
 export async function expectReportCounts(
   phone: Page,
