@@ -61,12 +61,19 @@ describe('at launch', () => {
     expect(await phone.listRecords('logEntries')).toHaveLength(1);
   });
 
-  test('a missing key is reported and not regenerated', async () => {
+  test('a missing key is reported', async () => {
     await phone.services.keystore.deleteSecret('databaseKey');
 
     await phone.restartApp();
 
     expect(phone.store.getState().session.startupFailure).toEqual({ code: 'key_missing' });
+  });
+
+  test('a missing key is not regenerated', async () => {
+    await phone.services.keystore.deleteSecret('databaseKey');
+
+    await phone.restartApp();
+
     expect(await phone.services.keystore.getSecret('databaseKey')).toBeNull();
   });
 });
