@@ -41,7 +41,7 @@ export function buildMissingMember(
   };
 }
 
-/** Renders the app on Admin Reports, with a server that answers `buildOverview(overview)`. */
+/** Renders the app on Admin Reports, with `buildOverview(overview)` as the response. */
 export async function openAdminReports(overview: Partial<Overview> = {}) {
   const app = await renderSignedInApp({ member: { role: 'secretary' } });
   app.server.interceptRoute('GET /admin/reports', () => Response.json(buildOverview(overview)));

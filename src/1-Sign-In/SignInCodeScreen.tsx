@@ -16,7 +16,7 @@ import { SignInFailure } from './SignInFailure';
 import { CODE_INPUT_PROPS, createPatternRules } from './inputs';
 import { useSignIn } from './useSignIn';
 
-/** Takes a mailed link's token by hand, for someone who reads mail on another device. */
+/** Accepts a mailed link's token as typed text, for someone who reads mail on another device. */
 export function SignInCodeScreen({ route }: ScreenProps<'SignInCode'>): ReactElement {
   const linkRequest = route.params;
   const { t } = useTranslation('signIn');

@@ -10,7 +10,7 @@ import type { ScreenProps } from '../navigation/routes';
 import { useAppSelector } from '../state/hooks';
 import { useSignIn } from './useSignIn';
 
-// Repeating the request cannot change these answers.
+// Repeating the request cannot change these responses.
 const PERMANENT_FAILURE_CODES: FailureCode[] = [
   'invalid_link',
   'not_a_member',

@@ -6,7 +6,7 @@ import { useServices } from '../platform/ServicesContext';
 
 const REFRESH_INTERVAL_MS = 1000;
 
-/** The only part of Home that renders each second, and only while Home is in front. */
+/** The only part of Home that renders each second, and only while Home is focused. */
 export function ElapsedTime({ timer }: { timer: Timer }): ReactElement {
   const { clock } = useServices();
   const readElapsedTime = useCallback(

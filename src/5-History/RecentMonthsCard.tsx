@@ -2,7 +2,7 @@ import { useMemo, type ReactElement } from 'react';
 import { getWholeHours } from '../domain/duration';
 import { summarizeRecentMonths } from '../domain/history';
 import type { SummaryInput } from '../domain/monthSummary';
-import { HoursCard } from './HoursCard';
+import { HoursChartCard } from './HoursChartCard';
 import { ParticipationCard } from './ParticipationCard';
 
 /** A publisher need not log hours, and then sees the months of participation in place of bars. */
@@ -10,7 +10,7 @@ export function RecentMonthsCard({ input }: { input: SummaryInput }): ReactEleme
   const recentMonths = useMemo(() => summarizeRecentMonths(input), [input]);
   const hasHours = getWholeHours(recentMonths.totalMinutes) > 0;
   return hasHours || input.member.reportingRole !== 'publisher' ? (
-    <HoursCard recentMonths={recentMonths} />
+    <HoursChartCard recentMonths={recentMonths} />
   ) : (
     <ParticipationCard recentMonths={recentMonths} />
   );

@@ -12,7 +12,7 @@ interface ContactFallbackScreenProps {
   onRetry(): unknown;
 }
 
-/** Stands in for a screen whose contact is loading, failed to load or is deleted. */
+/** Replaces a screen whose contact is loading, failed to load or is deleted. */
 export function ContactFallbackScreen({
   isDeleted,
   error,

@@ -4,7 +4,7 @@ import type { Schemas } from './schemas';
 
 type ErrorBody = Schemas['ErrorResponse'] & Partial<Schemas['ValidationErrorResponse']>;
 
-/** A 4xx answer from Sheaf's server, as opposed to an outage or a proxy's error page. */
+/** A 4xx response from Sheaf's server, as opposed to an outage or a proxy's error page. */
 export class ApiError extends AppError {
   readonly fieldErrors: Schemas['FieldError'][];
 

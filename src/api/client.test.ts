@@ -10,7 +10,7 @@ beforeEach(async () => {
   api = createApiClient(server.url);
 });
 
-test('a slow answer is a timeout', async () => {
+test('a slow response is a timeout', async () => {
   server.delayMs = 60_000;
 
   await expect(api.get('/sync/pull', { timeout: 50 })).rejects.toMatchObject({ code: 'timeout' });

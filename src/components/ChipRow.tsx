@@ -24,7 +24,7 @@ export function ChipRow({ isScrollable = false, ...viewProps }: ChipRowProps): R
   );
 }
 
-// `hitSlop` ends at the parent's bounds, so the row pads itself and takes that back as margin.
+// `hitSlop` ends at the parent's bounds, so the row has padding and an equal negative margin.
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm, paddingVertical: CHIP_HIT_SLOP },
   wrapping: { flexWrap: 'wrap', maxWidth: '100%', marginVertical: -CHIP_HIT_SLOP },

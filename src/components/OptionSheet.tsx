@@ -44,7 +44,7 @@ export function OptionSheet<Value extends OptionValue>({
         keyExtractor={option => String(option.value)}
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        // A searchable sheet stays at full height, so that the field holds still during typing.
+        // A searchable sheet stays at full height, so that typing does not move the field.
         style={search && { height }}
         contentContainerStyle={styles.list}
         ListEmptyComponent={empty}

@@ -10,7 +10,7 @@ function changeClearance(difference: number): void {
   changes.notifyListeners();
 }
 
-function subscribe(onChange: () => void): () => void {
+function subscribeToClearance(onChange: () => void): () => void {
   return changes.addListener(onChange);
 }
 
@@ -25,5 +25,5 @@ export function useRaisedToasts(height: number): void {
 }
 
 export function useToastClearance(): number {
-  return useSyncExternalStore(subscribe, () => clearance);
+  return useSyncExternalStore(subscribeToClearance, () => clearance);
 }

@@ -1,10 +1,10 @@
 import { useSyncExternalStore } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-// The system answers asynchronously, so the last answer is kept for a component's first render.
+// The setting is read asynchronously, so its last value is cached for a component's first render.
 let isReducedMotionEnabled = false;
 
-function subscribe(onChange: () => void): () => void {
+function subscribeToSetting(onChange: () => void): () => void {
   const storeSetting = (isEnabled: boolean): void => {
     isReducedMotionEnabled = isEnabled;
     onChange();
@@ -15,5 +15,5 @@ function subscribe(onChange: () => void): () => void {
 }
 
 export function useReducedMotion(): boolean {
-  return useSyncExternalStore(subscribe, () => isReducedMotionEnabled);
+  return useSyncExternalStore(subscribeToSetting, () => isReducedMotionEnabled);
 }

@@ -127,7 +127,7 @@ export async function editContact(
   await savePickedPhoto(transaction, edit);
 }
 
-/** Writes nothing if no value differs, since a new `updatedAt` would beat another phone's edit. */
+/** Writes nothing if no value differs: a new `updatedAt` would supersede another phone's edit. */
 export async function updateContact(
   transaction: Transaction,
   id: string,

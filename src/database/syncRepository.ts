@@ -17,7 +17,7 @@ import { listUnsyncedPhotos } from './photoRepository';
 import { RECORD_TABLES, selectRecords, upsertRecords } from './recordRepository';
 import { IS_UNSYNCED, photos } from './schema';
 
-/** A record as it was pushed, and the row that the server's answer turns it into. */
+/** A record as it was pushed, and the row that the server's response turns it into. */
 export interface PushOutcome {
   sent: TypedRecord;
   result: Stored<SyncedRecord>;

@@ -7,7 +7,7 @@ export async function findTimer({ db }: Transaction): Promise<Timer | null> {
   return row ?? null;
 }
 
-/** Replaces the stored timer with the result of `getNextTimer`. Null stands for no timer. */
+/** Replaces the stored timer with the result of `getNextTimer`. Null means no timer. */
 export async function updateTimer(
   transaction: Transaction,
   getNextTimer: (currentTimer: Timer | null) => Timer | null,

@@ -8,7 +8,7 @@ export const MONTHS_PER_YEAR = 12;
 export const DAYS_PER_WEEK = 7;
 const MILLISECONDS_PER_DAY = 86_400_000;
 
-/** The date on a wall calendar in `timeZone` at the instant `now`. */
+/** The local date in `timeZone` at the instant `now`. */
 export function getLocalDate(now: Date, timeZone: string): CalendarDate {
   const localTime = moment.tz(now, timeZone);
   return createDate(createMonth(localTime.year(), localTime.month() + 1), localTime.date());

@@ -17,7 +17,7 @@ export function toInstant({ date, time }: LocalDateTime, timeZone: string): Inst
   return moment.tz(`${date}T${time}`, timeZone).toISOString();
 }
 
-/** Whether the clocks in `timeZone` jump over this time when daylight saving starts. */
+/** Whether `localDateTime` falls in the gap that daylight saving leaves in `timeZone`. */
 export function isSkippedTime(localDateTime: LocalDateTime, timeZone: string): boolean {
   return toLocalDateTime(toInstant(localDateTime, timeZone), timeZone).time !== localDateTime.time;
 }

@@ -11,7 +11,7 @@ export interface Pace {
   expectedRatio: number;
   /** Includes today, so it is at least 1. */
   remainingDayCount: number;
-  /** Rounded up, so that keeping to it reaches the goal. */
+  /** Rounded up, so that logging it daily reaches the goal. */
   requiredMinutesPerDay: number;
 }
 

@@ -35,4 +35,4 @@ export interface Profile {
 export type SyncState = 'pending' | 'synced' | 'conflict' | 'rejected';
 
 /** A record as the local database holds it. */
-export type Stored<Record> = Record & { syncState: SyncState; rejectionCode: string | null };
+export type Stored<Fields> = Fields & { syncState: SyncState; rejectionCode: string | null };

@@ -4,7 +4,7 @@ import type { ReportErrorCode } from './errors';
 import type { MonthSummary } from './monthSummary';
 import type { Congregation, Report, ReportingRole } from './records';
 
-/** The fields of the report form. Null stands for a field that the member has not filled in. */
+/** The fields of the report form. Null marks a field that the member has not filled in. */
 export interface ReportValues {
   participated: boolean | null;
   hours: number | null;

@@ -83,7 +83,7 @@ export function joinDetails(details: (string | false | 0 | null | undefined)[]):
   return details.filter(Boolean).join(' · ');
 }
 
-function memoize<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
+function memoizeByKey<Key, Value>(createValue: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return key => {
     const value = cache.get(key) ?? createValue(key);
@@ -125,23 +125,23 @@ function formatList(t: TFunction, items: string[]): string {
 }
 
 // Constructing an Intl formatter takes milliseconds on Hermes, so each one is built once.
-const getLocaleFormatters = memoize((locale: string): Formatters => {
+const getLocaleFormatters = memoizeByKey((locale: string): Formatters => {
   const t = i18n.getFixedT(locale);
-  const getNumberFormat = memoize(
+  const getNumberFormat = memoizeByKey(
     (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
   );
   // Every value is written into a Date as UTC and read back as UTC, so no zone can shift it.
-  const getDateFormat = memoize(
+  const getDateFormat = memoizeByKey(
     (style: InstantStyle) =>
       new Intl.DateTimeFormat(locale, { ...INSTANT_STYLES[style], timeZone: 'UTC' }),
   );
   // On Hermes each `format` call crosses into Java or Objective-C, and screens repeat few dates.
-  const getDateFormatter = memoize((style: DateStyle | MonthStyle) =>
-    memoize((date: CalendarDate) => getDateFormat(style).format(new Date(date))),
+  const getDateFormatter = memoizeByKey((style: DateStyle | MonthStyle) =>
+    memoizeByKey((date: CalendarDate) => getDateFormat(style).format(new Date(date))),
   );
   const formatNumber = (value: number, maximumFractionDigits = 2): string =>
     getNumberFormat(maximumFractionDigits).format(value);
-  const addHourUnit = memoize((hours: string) => t('units.hours', { hours }));
+  const addHourUnit = memoizeByKey((hours: string) => t('units.hours', { hours }));
 
   return {
     firstDayOfWeek: getFirstDayOfWeek(locale),
@@ -154,7 +154,7 @@ const getLocaleFormatters = memoize((locale: string): Formatters => {
     formatNumber,
     formatHours: (hours, maximumFractionDigits) =>
       addHourUnit(formatNumber(hours, maximumFractionDigits)),
-    formatDuration: memoize(totalMinutes => formatDuration(t, totalMinutes)),
+    formatDuration: memoizeByKey(totalMinutes => formatDuration(t, totalMinutes)),
     formatList: items => formatList(t, items),
     formatServiceYear: startYear => `${startYear}–${String(startYear + 1).slice(2)}`,
     formatTimeZone: timeZone => timeZone.replace(/^.*\//, '').replaceAll('_', ' '),

@@ -7,6 +7,6 @@ export function getErrorMessage(failure: unknown): string {
   if (retryAfterSeconds) {
     return i18n.t('errors:rateLimitedFor', { count: Math.ceil(retryAfterSeconds / 60) });
   }
-  // A newer server can answer with a code that this release has no text for.
+  // A newer server can respond with a code that this release has no text for.
   return i18n.t([`errors:${code}`, 'errors:unknown']);
 }

@@ -4,7 +4,7 @@ import type { NotificationPermission } from '../platform/services';
 import type { AppThunk } from './store';
 
 interface RemindersState {
-  /** Null until the operating system has answered. */
+  /** Null until it has been read from the operating system. */
   permission: NotificationPermission | null;
   nextReportReminderAt: Instant | null;
 }

@@ -14,7 +14,7 @@ beforeEach(async () => {
   phone = await signInPhone(server);
 });
 
-function getStatus() {
+function getSessionStatus() {
   return selectSessionStatus(phone.store.getState());
 }
 
@@ -24,7 +24,7 @@ describe('at launch', () => {
 
     await phone.restartApp();
 
-    expect(getStatus()).toBe('signedOut');
+    expect(getSessionStatus()).toBe('signedOut');
   });
 
   test('a signed-in phone opens without a connection', async () => {
@@ -32,7 +32,7 @@ describe('at launch', () => {
 
     await phone.restartApp();
 
-    expect(getStatus()).toBe('signedIn');
+    expect(getSessionStatus()).toBe('signedIn');
   });
 
   test('settings are restored', async () => {
@@ -93,14 +93,14 @@ describe('signing out', () => {
 
   test('during a pull leaves no cursor or setting behind', async () => {
     await phone.store.dispatch(updateSettings({ appearance: 'light' }));
-    const signingOut = new Promise(resolve => {
+    const signOutPromise = new Promise(resolve => {
       server.interceptRoute('GET /sync/pull', (_request, runRoute) => {
         resolve(phone.store.dispatch(signOut()));
         return runRoute();
       });
     });
 
-    await Promise.all([phone.runSync(), signingOut]);
+    await Promise.all([phone.runSync(), signOutPromise]);
 
     expect(phone.services.settingsStorage.items).toEqual(new Map());
   });
@@ -124,7 +124,7 @@ describe('after a 401', () => {
   test('the session stays expired across a restart', async () => {
     await phone.restartApp();
 
-    expect(getStatus()).toBe('expired');
+    expect(getSessionStatus()).toBe('expired');
   });
 
   test('the same member signs in and their pending entry syncs', async () => {
@@ -154,7 +154,7 @@ describe('a removed member', () => {
   test('is denied access, also after a restart', async () => {
     await phone.restartApp();
 
-    expect(getStatus()).toBe('accessDenied');
+    expect(getSessionStatus()).toBe('accessDenied');
   });
 
   test('has access again with the first sync after being restored', async () => {
@@ -162,7 +162,7 @@ describe('a removed member', () => {
 
     await phone.runSync();
 
-    expect(getStatus()).toBe('signedIn');
+    expect(getSessionStatus()).toBe('signedIn');
   });
 });
 

@@ -15,7 +15,7 @@ export function getSessionClient(): AppThunk<ApiClient> {
     return createApiClient(services.apiUrl, {
       token,
       onRefusal(error) {
-        // A late answer to an earlier session must not end the current one.
+        // A late response to an earlier session must not end the current one.
         if (token === getState().session.token) {
           dispatch(handleSessionRefusal(error)).catch(console.error);
         }

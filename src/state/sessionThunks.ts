@@ -102,7 +102,7 @@ export function eraseLocalData(): AppThunk<Promise<void>> {
       await syncScheduler.runExclusively(async () => {
         await database?.waitUntilIdle();
         await services.keystore.deleteSecret('sessionToken');
-        // The pull cursor goes before the database: one that outlived it would skip records.
+        // The pull cursor is deleted first: with a new database, an old cursor would skip records.
         await services.settingsStorage.clear();
         await deleteDatabase(services);
         await services.shareSheet.deleteSharedFiles();

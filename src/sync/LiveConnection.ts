@@ -18,7 +18,7 @@ export class LiveConnection implements MessageChannel {
     this.disconnect();
     let failureCount = previousFailureCount;
     const socket = new WebSocket(`${this.apiUrl.replace(/^http/, 'ws')}/ws`);
-    // The token travels in a message because proxies log URLs.
+    // The token is sent in a message because proxies log URLs.
     socket.onopen = () => this.sendMessage({ type: 'authenticate', token });
     socket.onmessage = event => {
       failureCount = 0;

@@ -21,8 +21,8 @@ describe('a pending entry', () => {
     ['a 429', { failure: { status: 429, code: 'rate_limited' } }],
     ['a 401', { failure: { status: 401, code: 'invalid_token' } }],
     ['not_a_member', { failure: { status: 403, code: 'not_a_member' } }],
-  ])('stays pending after %s', async (_name, switches) => {
-    Object.assign(server, switches);
+  ])('stays pending after %s', async (_name, serverState) => {
+    Object.assign(server, serverState);
 
     await phone.runSync();
 

@@ -10,7 +10,7 @@ import { pushRecord } from './pushRecord';
 import { splitIntoBatches } from './splitIntoBatches';
 import { syncPhotos } from './syncPhotos';
 
-/** Runs one cycle. If it rejects, whatever the server has not answered is still pending. */
+/** Runs one cycle. If it rejects, every record without a push result is still pending. */
 export async function runSync(context: SyncContext): Promise<void> {
   await pushChanges(context);
   const { missingPhotoIds } = await pullChanges(context);

@@ -17,7 +17,7 @@ async function createPhoneWithPendingPhoto() {
   return { server, phone, contact };
 }
 
-function buildOutageResponse() {
+function buildServerErrorResponse() {
   return buildErrorResponse(500, 'internal_error');
 }
 
@@ -113,8 +113,8 @@ test('an entry saved during an upload is pushed before the next photo', async ()
   const { server, phone } = await createPhoneWithPendingPhoto();
   await saveContactWithPhoto(phone);
   let queuedCycle;
-  const restoreRoute = server.interceptRoute('POST /photos', async (_request, runRoute) => {
-    restoreRoute();
+  const removeInterceptor = server.interceptRoute('POST /photos', async (_request, runRoute) => {
+    removeInterceptor();
     await phone.saveRecord('logEntries', buildLogEntry());
     queuedCycle = phone.runSync();
     return runRoute();
@@ -134,7 +134,7 @@ test('an entry saved during an upload is pushed before the next photo', async ()
 describe('a failed upload', () => {
   test('does not hold back its contact', async () => {
     const { server, phone } = await createPhoneWithPendingPhoto();
-    server.interceptRoute('POST /photos', buildOutageResponse);
+    server.interceptRoute('POST /photos', buildServerErrorResponse);
 
     await phone.runSync();
 
@@ -144,9 +144,9 @@ describe('a failed upload', () => {
   test('does not hold back the next photo', async () => {
     const { server, phone } = await createPhoneWithPendingPhoto();
     await saveContactWithPhoto(phone);
-    const restoreRoute = server.interceptRoute('POST /photos', () => {
-      restoreRoute();
-      return buildOutageResponse();
+    const removeInterceptor = server.interceptRoute('POST /photos', () => {
+      removeInterceptor();
+      return buildServerErrorResponse();
     });
 
     await phone.runSync();
@@ -156,10 +156,10 @@ describe('a failed upload', () => {
 
   test('is retried without another trigger', async () => {
     const { server, phone } = await createPhoneWithPendingPhoto();
-    const restoreRoute = server.interceptRoute('POST /photos', buildOutageResponse);
+    const removeInterceptor = server.interceptRoute('POST /photos', buildServerErrorResponse);
     await phone.runSync();
 
-    restoreRoute();
+    removeInterceptor();
 
     await waitFor(() => expect(server.photos.size).toBe(1), { timeout: 15_000 });
   });
@@ -177,11 +177,11 @@ describe('a failed upload', () => {
 describe('a refused image', () => {
   async function createPhoneWithRejectedPhoto() {
     const { server, phone, contact } = await createPhoneWithPendingPhoto();
-    const restoreRoute = server.interceptRoute('POST /photos', () =>
+    const removeInterceptor = server.interceptRoute('POST /photos', () =>
       buildErrorResponse(422, 'invalid_photo'),
     );
     await phone.runSync();
-    restoreRoute();
+    removeInterceptor();
     return { phone, reference: { type: 'photos', key: contact.photoId } as const };
   }
 

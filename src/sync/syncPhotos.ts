@@ -34,7 +34,7 @@ export async function syncPhotos(
 
   let temporaryFailure: AppError | undefined;
   for (const id of [...uploadIds, ...downloadIds]) {
-    // Records must not wait for a long line of photos. The queued cycle transfers the rest.
+    // Records must not wait for a long queue of photos. The queued cycle transfers the rest.
     if (signal.aborted || context.hasQueuedCycle()) {
       break;
     }

@@ -29,11 +29,11 @@ export interface WidgetElements {
   TextWidget: ComponentType<TextWidgetProps>;
 }
 
-interface Toolkit extends WidgetElements {
+interface RenderContext extends WidgetElements {
   colors: Record<ColorName, HexColor>;
 }
 
-type WithToolkit<Props> = Props & { toolkit: Toolkit };
+type WithRenderContext<Props> = Props & { context: RenderContext };
 type Hours = Extract<WidgetContent, { status: 'ready' }>;
 
 export function renderHoursWidget(
@@ -41,16 +41,16 @@ export function renderHoursWidget(
   theme: Theme,
   elements: WidgetElements,
 ): ReactElement {
-  const toolkit = { ...elements, colors: theme.colors as Toolkit['colors'] };
+  const context = { ...elements, colors: theme.colors as RenderContext['colors'] };
   return content.status === 'ready' ? (
-    <HoursCard {...content} toolkit={toolkit} />
+    <HoursCard {...content} context={context} />
   ) : (
-    <MessageCard message={i18n.t(`widget:${content.status}`)} toolkit={toolkit} />
+    <MessageCard message={i18n.t(`widget:${content.status}`)} context={context} />
   );
 }
 
-function HoursCard({ toolkit, ...hours }: WithToolkit<Hours>): ReactElement {
-  const { FlexWidget, TextWidget, colors } = toolkit;
+function HoursCard({ context, ...hours }: WithRenderContext<Hours>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = context;
   const { month, totalMinutes, goalHours } = hours;
   const { formatMonth, formatNumber } = getFormatters();
   return (
@@ -66,19 +66,19 @@ function HoursCard({ toolkit, ...hours }: WithToolkit<Hours>): ReactElement {
             maxLines={1}
             style={{ ...styles.label, color: colors.textMuted }}
           />
-          <HoursFigure figure={formatNumber(totalMinutes / MINUTES_PER_HOUR)} toolkit={toolkit} />
+          <HoursFigure figure={formatNumber(totalMinutes / MINUTES_PER_HOUR)} context={context} />
         </FlexWidget>
-        <LogButton toolkit={toolkit} />
+        <LogButton context={context} />
       </FlexWidget>
       {goalHours !== null && (
-        <GoalProgress ratio={getGoalRatio(totalMinutes, goalHours)} toolkit={toolkit} />
+        <GoalProgress ratio={getGoalRatio(totalMinutes, goalHours)} context={context} />
       )}
     </FlexWidget>
   );
 }
 
-function HoursFigure({ toolkit, figure }: WithToolkit<{ figure: string }>): ReactElement {
-  const { FlexWidget, TextWidget, colors } = toolkit;
+function HoursFigure({ context, figure }: WithRenderContext<{ figure: string }>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = context;
   // The widget cannot grow, so a figure such as "123.75" shrinks to fit beside the button.
   const fontSize = figure.length > 4 ? 34 : 46;
   return (
@@ -98,8 +98,8 @@ function HoursFigure({ toolkit, figure }: WithToolkit<{ figure: string }>): Reac
   );
 }
 
-function LogButton({ toolkit }: { toolkit: Toolkit }): ReactElement {
-  const { FlexWidget, SvgWidget, colors } = toolkit;
+function LogButton({ context }: { context: RenderContext }): ReactElement {
+  const { FlexWidget, SvgWidget, colors } = context;
   const plusIcon = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">
     <path d="M12 3v18M3 12h18" stroke="${colors.onPrimary}" stroke-width="2" stroke-linecap="round"/>
   </svg>`;
@@ -115,8 +115,8 @@ function LogButton({ toolkit }: { toolkit: Toolkit }): ReactElement {
   );
 }
 
-function GoalProgress({ toolkit, ratio }: WithToolkit<{ ratio: number }>): ReactElement {
-  const { FlexWidget, colors } = toolkit;
+function GoalProgress({ context, ratio }: WithRenderContext<{ ratio: number }>): ReactElement {
+  const { FlexWidget, colors } = context;
   const filledWeight = Math.round(ratio * PROGRESS_WEIGHT);
   return (
     <FlexWidget style={{ ...styles.track, backgroundColor: colors.surfaceRaised }}>
@@ -128,8 +128,8 @@ function GoalProgress({ toolkit, ratio }: WithToolkit<{ ratio: number }>): React
   );
 }
 
-function MessageCard({ toolkit, message }: WithToolkit<{ message: string }>): ReactElement {
-  const { FlexWidget, TextWidget, colors } = toolkit;
+function MessageCard({ context, message }: WithRenderContext<{ message: string }>): ReactElement {
+  const { FlexWidget, TextWidget, colors } = context;
   return (
     <FlexWidget
       clickAction="OPEN_APP"

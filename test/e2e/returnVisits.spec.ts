@@ -113,7 +113,7 @@ test('a photo taken offline reaches a second phone, which then has it offline', 
   await expectSynced(phone);
   await expectPhoto(secondPhone, /Blue door/);
 
-  // Only the API is cut off, because a reload fetches the preview itself over the network.
+  // Only the API is blocked, because a reload fetches the preview itself over the network.
   await secondPhone.route(`${API_URL}/**`, route => route.abort());
   await secondPhone.reload();
   await expect(getVisibleText(secondPhone, 'Offline')).toBeVisible();

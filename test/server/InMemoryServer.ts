@@ -11,7 +11,7 @@ import { buildCongregation, buildMember } from '../builders';
 import { RecordStore } from './RecordStore';
 import { buildErrorResponse, createRoutes } from './routes';
 
-/** Answers a request itself, or calls `runRoute` to act before or after the real route. */
+/** Builds the response itself, or calls `runRoute` to act before or after the real route. */
 type Interceptor = (request: Request, runRoute: () => Promise<Response>) => Response | Promise<Response>;
 
 /** Sheaf's API for one member, on loopback. Tests stub the secretary's routes with `interceptRoute`. */
@@ -36,7 +36,7 @@ export class InMemoryServer {
 
   private readonly interceptors = new Map<string, Interceptor>();
   private readonly routes = createRoutes(this);
-  private readonly listener = getRequestListener(request => this.answerRequest(request), { overrideGlobalObjects: false });
+  private readonly listener = getRequestListener(request => this.handleRequest(request), { overrideGlobalObjects: false });
   private readonly httpServer = createServer((request, response) =>
     this.isOffline ? request.destroy() : this.listener(request, response));
   readonly sockets = new WebSocketServer({ server: this.httpServer, verifyClient: () => !this.isOffline });
@@ -88,7 +88,7 @@ export class InMemoryServer {
     this.sockets.clients.forEach(socket => socket.send(JSON.stringify(message)));
   }
 
-  private async answerRequest(request: Request): Promise<Response> {
+  private async handleRequest(request: Request): Promise<Response> {
     const route = `${request.method} ${new URL(request.url).pathname}`;
     this.requestLog.push(route);
     await sleep(this.delayMs, undefined, { ref: false });

@@ -6,7 +6,7 @@ import type { InMemoryServer } from './InMemoryServer';
 import { pushRecords, pushReport } from './writeRules';
 
 export function buildErrorResponse(status: number, code: Schemas['ErrorCode']): Response {
-  const body: Schemas['ErrorResponse'] = { code, message: `The in-memory server answered ${code}.` };
+  const body: Schemas['ErrorResponse'] = { code, message: `The in-memory server responded with ${code}.` };
   return Response.json(body, { status });
 }
 

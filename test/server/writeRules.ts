@@ -8,7 +8,7 @@ import type { Congregation, Contact, LogEntry, Report, Visit } from '../../src/d
 import { getRecordKey } from '../../src/domain/syncedRecords';
 import { groupByType, type RecordLists, type RecordStore } from './RecordStore';
 
-type Verdict = Omit<Schemas['PushResult'], 'id'>;
+type WriteResult = Omit<Schemas['PushResult'], 'id'>;
 
 export function pushRecords(store: RecordStore, body: Partial<RecordLists>): Schemas['PushResponse'] {
   const writes = [
@@ -25,7 +25,7 @@ export function pushRecords(store: RecordStore, body: Partial<RecordLists>): Sch
   return { results, logEntries, contacts, visits, monthSettings };
 }
 
-function pushLogEntry(store: RecordStore, entry: LogEntry): Verdict {
+function pushLogEntry(store: RecordStore, entry: LogEntry): WriteResult {
   const dayMinutes = [entry, ...store.listRecords('logEntries').filter(other => other.id !== entry.id)]
     .filter(({ date, deleted }) => date === entry.date && !deleted)
     .reduce((sum, { minutes }) => sum + minutes, 0);
@@ -34,7 +34,7 @@ function pushLogEntry(store: RecordStore, entry: LogEntry): Verdict {
     : { outcome: store.mergeRecord('logEntries', entry), code: null };
 }
 
-function pushContact(store: RecordStore, contact: Contact): Verdict {
+function pushContact(store: RecordStore, contact: Contact): WriteResult {
   const outcome = store.mergeRecord('contacts', contact);
   if (outcome === 'applied' && contact.deleted) {
     const visits = store.listRecords('visits').filter(visit => visit.contactId === contact.id);
@@ -46,7 +46,7 @@ function pushContact(store: RecordStore, contact: Contact): Verdict {
   return { outcome, code: null };
 }
 
-function pushVisit(store: RecordStore, visit: Visit): Verdict {
+function pushVisit(store: RecordStore, visit: Visit): WriteResult {
   const contact = store.findRecord('contacts', visit.contactId);
   if (!contact) {
     return { outcome: 'rejected', code: 'contact_not_found' };

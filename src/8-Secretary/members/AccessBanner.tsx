@@ -7,7 +7,7 @@ import { useResendInvitationMutation, useUpdateMemberMutation } from '../../stat
 import { isAwaitingSignIn } from './memberFilters';
 import { showInvitationResult } from './showInvitationResult';
 
-/** Says why a member is not using the app, and offers the step that lets them in. */
+/** Says why a member is not using the app, and offers the action that gives them access. */
 export function AccessBanner({ member }: { member: AdminMember }): ReactElement | null {
   const { t } = useTranslation('members');
   const [updateMember, { isLoading: isRestoring }] = useUpdateMemberMutation();

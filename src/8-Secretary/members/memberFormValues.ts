@@ -20,7 +20,7 @@ export function getInitialValues(
   currentMonth: Month,
   nextDueMonth: Month,
 ): MemberFormValues {
-  // The form shows the last period, so editing a planned change must not bring it forward.
+  // The form shows the last period, so editing a planned change must not move it to an earlier month.
   const lastChangeMonth = member?.roleHistory.slice(1).at(-1)?.fromMonth ?? currentMonth;
   return {
     displayName: member?.displayName ?? '',

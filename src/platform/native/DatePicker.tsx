@@ -16,7 +16,7 @@ export function DatePicker(props: DatePickerProps): ReactElement {
   const date = useMemo(() => parseValue(mode, value), [mode, value]);
 
   // On iOS the picker is a modal. A sheet that closes before a modal over it is dismissed stays
-  // presented and blocks every touch, so the value waits here until the picker is gone.
+  // presented and blocks every touch, so `pendingValue` is confirmed after the dismissal.
   const [pendingValue, setPendingValue] = useState<string | null>(null);
   const confirmValue = Platform.OS === 'ios' ? setPendingValue : props.onConfirm;
 

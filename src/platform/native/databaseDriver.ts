@@ -7,7 +7,7 @@ const DATABASE_DIRECTORY = `${RNFS.DocumentDirectoryPath}/database`;
 const DATABASE_NAME = 'sheaf.sqlite';
 const KEY_PATTERN = /^[0-9a-f]{64}$/;
 
-let current: { database: DB; connection: DatabaseConnection } | null = null;
+let openHandle: { database: DB; connection: DatabaseConnection } | null = null;
 
 export const databaseDriver: DatabaseDriver = {
   hasDatabase: () => RNFS.exists(`${DATABASE_DIRECTORY}/${DATABASE_NAME}`),
@@ -15,16 +15,16 @@ export const databaseDriver: DatabaseDriver = {
   async openDatabase(key) {
     // An iCloud backup would restore the database without its key.
     await RNFS.mkdir(DATABASE_DIRECTORY, { NSURLIsExcludedFromBackupKey: true });
-    if (!current) {
+    if (!openHandle) {
       const database = openEncryptedDatabase(key);
-      current = { database, connection: createConnection(database) };
+      openHandle = { database, connection: createConnection(database) };
     }
-    return current.connection;
+    return openHandle.connection;
   },
 
   async deleteDatabase() {
-    current?.database.close();
-    current = null;
+    openHandle?.database.close();
+    openHandle = null;
     await deletePath(DATABASE_DIRECTORY);
   },
 };

@@ -2,19 +2,19 @@ import * as Keychain from 'react-native-keychain';
 import type { Keystore, SecretName } from '../services';
 
 /** The keychain holds one password for each service. */
-function getService(name: SecretName): string {
+function getServiceName(name: SecretName): string {
   return `org.sheaf.app.${name}`;
 }
 
 export const keystore: Keystore = {
   async getSecret(name) {
-    const credentials = await Keychain.getGenericPassword({ service: getService(name) });
+    const credentials = await Keychain.getGenericPassword({ service: getServiceName(name) });
     return credentials ? credentials.password : null;
   },
 
   async setSecret(name, value) {
     const result = await Keychain.setGenericPassword(name, value, {
-      service: getService(name),
+      service: getServiceName(name),
       // The widget reads the database key while the phone is locked, so no prompt may guard it.
       storage: Keychain.STORAGE_TYPE.AES_GCM_NO_AUTH,
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
@@ -25,6 +25,6 @@ export const keystore: Keystore = {
   },
 
   async deleteSecret(name) {
-    await Keychain.resetGenericPassword({ service: getService(name) });
+    await Keychain.resetGenericPassword({ service: getServiceName(name) });
   },
 };

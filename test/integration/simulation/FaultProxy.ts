@@ -16,7 +16,7 @@ type RequestFault = (forward: () => Promise<Response>) => Promise<Response | voi
 
 /** The network between one simulated phone and the real server. */
 export class FaultProxy {
-  /** The writes that the server answered with 200, whether or not the phone got that answer. */
+  /** The writes that got status 200, whether or not the response reached the phone. */
   readonly acceptedWrites: RecordedRequest[] = [];
   private readonly faults = new Map<number, RequestFault>();
   private requestCount = 0;

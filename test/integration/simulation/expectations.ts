@@ -34,14 +34,14 @@ export function expectLatestEditsToWin(phones: SimulatedPhone[], serverRecords) 
     for (const key of new Set([...versions, ...serverRecords[type]].map(getRecordKey))) {
       const hasKey = record => getRecordKey(record) === key;
       const stored = serverRecords[type].find(hasKey);
-      const winners = findLatestVersions(versions.filter(hasKey)).map(version =>
+      const acceptedContents = findLatestVersions(versions.filter(hasKey)).map(version =>
         describeContent(type, version),
       );
       // Deleting a contact deletes its visits, whenever they were edited.
       if (deletedContactIds.includes(stored?.contactId)) {
-        winners.push('deleted');
+        acceptedContents.push('deleted');
       }
-      expect(winners).toContain(describeContent(type, stored));
+      expect(acceptedContents).toContain(describeContent(type, stored));
     }
   }
 }
@@ -70,13 +70,15 @@ export function expectEarliestSubmissionTime(phones: SimulatedPhone[], { reports
     const monthRequests = requests.filter(({ month }) => month === report.month);
     const [unsubmit] = findLatestVersions(monthRequests.filter(({ status }) => status === 'draft'));
     const submissions = monthRequests.filter(({ status }) => status === 'submitted');
-    const standingSubmissions = submissions.filter(
+    const submissionsAfterUnsubmit = submissions.filter(
       ({ updatedAt }) => !unsubmit || updatedAt > unsubmit.updatedAt,
     );
 
     expect(submissions.map(getCappedSubmissionTime)).toContain(report.submittedAt);
     expect(
-      standingSubmissions.map(getCappedSubmissionTime).filter(time => time < report.submittedAt),
+      submissionsAfterUnsubmit
+        .map(getCappedSubmissionTime)
+        .filter(time => time < report.submittedAt),
     ).toEqual([]);
   }
 }

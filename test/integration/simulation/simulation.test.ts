@@ -61,7 +61,7 @@ async function createPhones() {
   for (const name of ['createEntry', 'createContact', 'createVisit', 'createTalk']) {
     await phones[0].applyEdit({ name, value: 1 });
   }
-  await syncInTurn(phones);
+  await syncSequentially(phones);
   return phones;
 }
 
@@ -76,7 +76,7 @@ async function runHistory(phones, { clockOffsetsInMinutes, steps }) {
   }
 }
 
-async function syncInTurn(phones) {
+async function syncSequentially(phones) {
   for (const phone of phones) {
     phone.isOffline = false;
     await phone.signIn();
@@ -92,7 +92,7 @@ test(
       const phones = await createPhones();
       await runHistory(phones, history);
       // The first round pushes every phone's edits, and the second pulls them.
-      await syncInTurn(phones);
+      await syncSequentially(phones);
       await Promise.all(phones.map(phone => phone.runSync()));
 
       const { data: serverRecords } = await phones[0].store

@@ -5,8 +5,8 @@ const CONCURRENT_CYCLE_COUNT = 3;
 
 /** What can happen to one request of a sync cycle. */
 export const FAULTS = {
-  loseRequest: async () => {},
-  async loseResponse(forward) {
+  dropRequest: async () => {},
+  async dropResponse(forward) {
     await forward();
   },
   async repeatRequest(forward) {

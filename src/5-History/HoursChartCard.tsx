@@ -12,7 +12,7 @@ import type { RecentMonths } from '../domain/history';
 import { capitalize, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 
-export function HoursCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
+export function HoursChartCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
   const { t } = useTranslation(['history', 'common']);
   const { formatHours, formatMonth, formatNumber } = useFormatters();
   const [selectedMonth, setSelectedMonth] = useState(getMonthOfDate(useToday()));
