@@ -12,7 +12,10 @@ import { RecordStore } from './RecordStore';
 import { buildErrorResponse, createRoutes } from './routes';
 
 /** Builds the response itself, or calls `runRoute` to act before or after the real route. */
-type Interceptor = (request: Request, runRoute: () => Promise<Response>) => Response | Promise<Response>;
+type Interceptor = (
+  request: Request,
+  runRoute: () => Promise<Response>,
+) => Response | Promise<Response>;
 
 /** Sheaf's API for one member, on loopback. Tests stub the secretary's routes with `interceptRoute`. */
 export class InMemoryServer {
@@ -36,10 +39,16 @@ export class InMemoryServer {
 
   private readonly interceptors = new Map<string, Interceptor>();
   private readonly routes = createRoutes(this);
-  private readonly listener = getRequestListener(request => this.handleRequest(request), { overrideGlobalObjects: false });
+  private readonly listener = getRequestListener(request => this.handleRequest(request), {
+    overrideGlobalObjects: false,
+  });
   private readonly httpServer = createServer((request, response) =>
-    this.isOffline ? request.destroy() : this.listener(request, response));
-  readonly sockets = new WebSocketServer({ server: this.httpServer, verifyClient: () => !this.isOffline });
+    this.isOffline ? request.destroy() : this.listener(request, response),
+  );
+  readonly sockets = new WebSocketServer({
+    server: this.httpServer,
+    verifyClient: () => !this.isOffline,
+  });
 
   get url(): string {
     return `http://127.0.0.1:${(this.httpServer.address() as AddressInfo).port}`;
@@ -53,7 +62,8 @@ export class InMemoryServer {
         if (message.type === 'authenticate') {
           socket.send(JSON.stringify({ type: 'ready' }));
         }
-      }));
+      }),
+    );
     await once(this.httpServer.listen(0, '127.0.0.1'), 'listening');
   }
 
@@ -75,7 +85,10 @@ export class InMemoryServer {
   }
 
   /** Intercepts `route`, and returns the array that collects the JSON bodies of its requests. */
-  recordRequestBodies(route: string, buildResponse = () => new Response(null, { status: 204 })): unknown[] {
+  recordRequestBodies(
+    route: string,
+    buildResponse = () => new Response(null, { status: 204 }),
+  ): unknown[] {
     const bodies: unknown[] = [];
     this.interceptRoute(route, async request => {
       bodies.push(JSON.parse((await request.text()) || 'null'));

@@ -42,17 +42,26 @@ export class RecordStore {
       this.saveRecord(type, record);
       return 'applied';
     }
-    return JSON.stringify(stored) === JSON.stringify({ ...stored, ...record }) ? 'applied' : 'superseded';
+    return JSON.stringify(stored) === JSON.stringify({ ...stored, ...record })
+      ? 'applied'
+      : 'superseded';
   }
 
   readPage(since: number, pageSize: number): RecordLists & { nextSince: number; hasMore: boolean } {
     const changes = [...this.changes.values()].filter(change => change.syncTimestamp > since);
     const page = changes.slice(0, pageSize);
-    return { ...groupByType(page), nextSince: page.at(-1)?.syncTimestamp ?? since, hasMore: changes.length > pageSize };
+    return {
+      ...groupByType(page),
+      nextSince: page.at(-1)?.syncTimestamp ?? since,
+      hasMore: changes.length > pageSize,
+    };
   }
 }
 
 export function groupByType(changes: Omit<Change, 'syncTimestamp'>[]): RecordLists {
-  const entries = RECORD_TYPES.map(type => [type, changes.filter(change => change.type === type).map(change => change.record)]);
+  const entries = RECORD_TYPES.map(type => [
+    type,
+    changes.filter(change => change.type === type).map(change => change.record),
+  ]);
   return Object.fromEntries(entries);
 }

@@ -6,7 +6,10 @@ import type { InMemoryServer } from './InMemoryServer';
 import { pushRecords, pushReport } from './writeRules';
 
 export function buildErrorResponse(status: number, code: Schemas['ErrorCode']): Response {
-  const body: Schemas['ErrorResponse'] = { code, message: `The in-memory server responded with ${code}.` };
+  const body: Schemas['ErrorResponse'] = {
+    code,
+    message: `The in-memory server responded with ${code}.`,
+  };
   return Response.json(body, { status });
 }
 
@@ -15,14 +18,20 @@ export function createRoutes(server: InMemoryServer): Hono {
   addSignInRoutes(app, server);
 
   app.use(async (context, next) =>
-    server.sessionTokens.has(readToken(context.req.raw)) ? next() : buildErrorResponse(401, 'invalid_token'));
+    server.sessionTokens.has(readToken(context.req.raw))
+      ? next()
+      : buildErrorResponse(401, 'invalid_token'),
+  );
   addAccountClosingRoutes(app, server);
 
-  app.use(async (_context, next) => (server.member.active ? next() : buildErrorResponse(403, 'not_a_member')));
+  app.use(async (_context, next) =>
+    server.member.active ? next() : buildErrorResponse(403, 'not_a_member'),
+  );
   addMemberRoutes(app, server);
 
   app.use(async (_context, next) =>
-    server.member.role === 'secretary' ? next() : buildErrorResponse(403, 'secretary_required'));
+    server.member.role === 'secretary' ? next() : buildErrorResponse(403, 'secretary_required'),
+  );
   addTalkRoutes(app, server);
   return app;
 }
@@ -36,12 +45,16 @@ function addSignInRoutes(app: Hono, server: InMemoryServer): void {
     if (!areCredentialsValid) {
       return buildErrorResponse(401, 'invalid_credentials');
     }
-    return server.member.active ? Response.json(server.createSession()) : buildErrorResponse(403, 'not_a_member');
+    return server.member.active
+      ? Response.json(server.createSession())
+      : buildErrorResponse(403, 'not_a_member');
   }
 
   app.post('/auth/login', async context => {
     const { email, password } = await context.req.json<Schemas['LoginRequest']>();
-    return signIn(email.trim().toLowerCase() === server.member.email && password === server.password);
+    return signIn(
+      email.trim().toLowerCase() === server.member.email && password === server.password,
+    );
   });
   app.post('/auth/magic', context => {
     server.signInToken = randomBytes(8).toString('hex');
@@ -64,7 +77,10 @@ function addAccountClosingRoutes(app: Hono, server: InMemoryServer): void {
   });
   app.post('/deletion-requests', context => {
     server.failure = { status: 401, code: 'member_deleted' };
-    return context.json({ id: randomUUID(), status: 'open', requestedAt: server.clock.getNow().toISOString() }, 201);
+    return context.json(
+      { id: randomUUID(), status: 'open', requestedAt: server.clock.getNow().toISOString() },
+      201,
+    );
   });
 }
 
@@ -73,18 +89,28 @@ function addMemberRoutes(app: Hono, server: InMemoryServer): void {
     server.member = { ...server.member, ...(await context.req.json<object>()) };
     return context.json(server.member);
   });
-  app.post('/sync/push', async context => context.json(pushRecords(server.records, await context.req.json())));
+  app.post('/sync/push', async context =>
+    context.json(pushRecords(server.records, await context.req.json())),
+  );
   app.get('/sync/pull', context => {
     const page = server.records.readPage(Number(context.req.query('since')), server.pageSize);
-    const shouldCheckPhotos = context.req.query('checkPhotos') === 'true' || page.contacts.length > 0;
-    const photoIds = server.records.listRecords('contacts').flatMap(contact => contact.photoId ?? []);
+    const shouldCheckPhotos =
+      context.req.query('checkPhotos') === 'true' || page.contacts.length > 0;
+    const photoIds = server.records
+      .listRecords('contacts')
+      .flatMap(contact => contact.photoId ?? []);
     const missingPhotoIds = shouldCheckPhotos ? photoIds.filter(id => !server.photos.has(id)) : [];
     const { member, congregation } = server;
     const body: Schemas['PullResponse'] = { ...page, missingPhotoIds, member, congregation };
     return context.json(body);
   });
   app.post('/reports', async context => {
-    const body = pushReport(server.records, await context.req.json(), server.congregation, server.clock.getNow());
+    const body = pushReport(
+      server.records,
+      await context.req.json(),
+      server.congregation,
+      server.clock.getNow(),
+    );
     return body ? context.json(body) : buildErrorResponse(409, 'report_not_open');
   });
   app.post('/photos', async context => {
@@ -108,10 +134,21 @@ function addTalkRoutes(app: Hono, { member, records }: InMemoryServer): void {
   }
 
   app.put('/talks/:id', async context =>
-    context.json(mergeTalk({ ...(await context.req.json<Talk>()), id: context.req.param('id'), deleted: false })));
+    context.json(
+      mergeTalk({
+        ...(await context.req.json<Talk>()),
+        id: context.req.param('id'),
+        deleted: false,
+      }),
+    ),
+  );
   app.delete('/talks/:id', context => {
     const stored = records.findRecord('talks', context.req.param('id'));
     const updatedAt = String(context.req.query('updatedAt'));
-    return context.json(stored ? mergeTalk({ ...stored, updatedAt, deleted: true }) : { outcome: 'applied', talk: null });
+    return context.json(
+      stored
+        ? mergeTalk({ ...stored, updatedAt, deleted: true })
+        : { outcome: 'applied', talk: null },
+    );
   });
 }

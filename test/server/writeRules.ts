@@ -10,23 +10,53 @@ import { groupByType, type RecordLists, type RecordStore } from './RecordStore';
 
 type WriteResult = Omit<Schemas['PushResult'], 'id'>;
 
-export function pushRecords(store: RecordStore, body: Partial<RecordLists>): Schemas['PushResponse'] {
+export function pushRecords(
+  store: RecordStore,
+  body: Partial<RecordLists>,
+): Schemas['PushResponse'] {
   const writes = [
-    ...(body.logEntries ?? []).map(record => ({ type: 'logEntries' as const, record, ...pushLogEntry(store, record) })),
-    ...(body.contacts ?? []).map(record => ({ type: 'contacts' as const, record, ...pushContact(store, record) })),
-    ...(body.visits ?? []).map(record => ({ type: 'visits' as const, record, ...pushVisit(store, record) })),
-    ...(body.monthSettings ?? []).map(record => ({ type: 'monthSettings' as const, record, outcome: store.mergeRecord('monthSettings', record), code: null })),
+    ...(body.logEntries ?? []).map(record => ({
+      type: 'logEntries' as const,
+      record,
+      ...pushLogEntry(store, record),
+    })),
+    ...(body.contacts ?? []).map(record => ({
+      type: 'contacts' as const,
+      record,
+      ...pushContact(store, record),
+    })),
+    ...(body.visits ?? []).map(record => ({
+      type: 'visits' as const,
+      record,
+      ...pushVisit(store, record),
+    })),
+    ...(body.monthSettings ?? []).map(record => ({
+      type: 'monthSettings' as const,
+      record,
+      outcome: store.mergeRecord('monthSettings', record),
+      code: null,
+    })),
   ];
   const storedCopies = writes
     .filter(({ outcome }) => outcome === 'superseded')
-    .map(({ type, record }) => ({ type, record: store.findRecord(type, getRecordKey(record)) ?? record }));
+    .map(({ type, record }) => ({
+      type,
+      record: store.findRecord(type, getRecordKey(record)) ?? record,
+    }));
   const { logEntries, contacts, visits, monthSettings } = groupByType(storedCopies);
-  const results = writes.map(({ record, outcome, code }) => ({ id: getRecordKey(record), outcome, code }));
+  const results = writes.map(({ record, outcome, code }) => ({
+    id: getRecordKey(record),
+    outcome,
+    code,
+  }));
   return { results, logEntries, contacts, visits, monthSettings };
 }
 
 function pushLogEntry(store: RecordStore, entry: LogEntry): WriteResult {
-  const dayMinutes = [entry, ...store.listRecords('logEntries').filter(other => other.id !== entry.id)]
+  const dayMinutes = [
+    entry,
+    ...store.listRecords('logEntries').filter(other => other.id !== entry.id),
+  ]
     .filter(({ date, deleted }) => date === entry.date && !deleted)
     .reduce((sum, { minutes }) => sum + minutes, 0);
   return dayMinutes > MAX_MINUTES_PER_DAY
@@ -51,11 +81,19 @@ function pushVisit(store: RecordStore, visit: Visit): WriteResult {
   if (!contact) {
     return { outcome: 'rejected', code: 'contact_not_found' };
   }
-  return { outcome: store.mergeRecord('visits', contact.deleted ? toVisitTombstone(visit) : visit), code: null };
+  return {
+    outcome: store.mergeRecord('visits', contact.deleted ? toVisitTombstone(visit) : visit),
+    code: null,
+  };
 }
 
 /** Returns null if the report's month has not opened. */
-export function pushReport(store: RecordStore, sent: Report, congregation: Congregation, now: Date): Schemas['ReportResponse'] | null {
+export function pushReport(
+  store: RecordStore,
+  sent: Report,
+  congregation: Congregation,
+  now: Date,
+): Schemas['ReportResponse'] | null {
   if (!isReportOpen(sent.month, congregation, now)) {
     return null;
   }
@@ -64,7 +102,9 @@ export function pushReport(store: RecordStore, sent: Report, congregation: Congr
     return { outcome: 'superseded', report: stored };
   }
   const latest = stored && stored.updatedAt > sent.updatedAt ? stored : sent;
-  const [earliestSubmittedAt] = [stored?.submittedAt, sent.submittedAt, now.toISOString()].filter(Boolean).sort();
+  const [earliestSubmittedAt] = [stored?.submittedAt, sent.submittedAt, now.toISOString()]
+    .filter(Boolean)
+    .sort();
   const submittedAt = (latest.submittedAt && earliestSubmittedAt) ?? null;
   const report: Schemas['Report'] = {
     ...latest,
@@ -79,7 +119,11 @@ export function pushReport(store: RecordStore, sent: Report, congregation: Congr
   return { outcome: latest === sent ? 'applied' : 'superseded', report };
 }
 
-function getStoredStatus(month: string, submittedAt: string | null, congregation: Congregation): Report['status'] {
+function getStoredStatus(
+  month: string,
+  submittedAt: string | null,
+  congregation: Congregation,
+): Report['status'] {
   if (!submittedAt) {
     return 'draft';
   }
