@@ -31,7 +31,6 @@ interface SectionedListProps<Item> extends ScrollOptions {
   footer?: ReactElement | null;
   /** How many items the first frame renders. Lower it for tall items or a tall header. */
   initialItemCount?: number;
-  onEndReached?(): void;
 }
 
 function truncateSections<Item>(
@@ -58,7 +57,6 @@ export function SectionedList<Item>({
   empty,
   footer,
   initialItemCount = 10,
-  onEndReached,
   ...scrollOptions
 }: SectionedListProps<Item>): ReactElement {
   const scrollProps = useScrollProps(scrollOptions);
@@ -75,7 +73,6 @@ export function SectionedList<Item>({
       initialNumToRender={initialItemCount}
       windowSize={5}
       stickySectionHeadersEnabled={false}
-      onEndReached={onEndReached}
       ListHeaderComponent={
         header || search || filters ? (
           <View style={styles.header}>
