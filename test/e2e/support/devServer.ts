@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { API_PORT, API_URL } from './environment';
 
-/** Resolves when the server answers at `API_URL`. */
+/** Resolves when the server responds at `API_URL`. */
 export async function startDevServer(databaseUrl: string): Promise<ChildProcess> {
   const serverProcess = spawn('poetry', ['-C', 'server', 'run', 'python', '-m', 'dev'], {
     env: { ...process.env, PORT: API_PORT, DATABASE_URL: databaseUrl },
