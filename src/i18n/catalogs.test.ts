@@ -3,6 +3,9 @@ import type { Language } from '../domain/records';
 import { GRAMMAR_FORMATS } from './grammarFormats';
 import { LANGUAGES } from '.';
 
+// A file's `t` comes from `useTranslation`, or is a prop of type `TFunction`.
+const NAMESPACE_PATTERN = /(?:useTranslation\(\[?|TFunction<)'(\w+)'/g;
+
 const englishMessages = getMessages('en');
 const baseKeys = [...new Set([...englishMessages.keys()].map(removePluralSuffix))];
 const keyPatterns = readSourceFiles().flatMap(findKeyPatterns);
@@ -13,7 +16,7 @@ function removePluralSuffix(key: string) {
 
 /** Finds the keys in the first argument of each `t` call. A `${…}` matches one key segment. */
 function findKeyPatterns(source: string) {
-  const [defaultNamespace = 'common'] = listCaptures(source, /useTranslation\(\[?'(\w+)'/g);
+  const [defaultNamespace = 'common'] = listCaptures(source, NAMESPACE_PATTERN);
   return listCaptures(source.replace(/\$\{[^}`(]*\}/g, '*'), /\bt\(([^,)]*)/g)
     .flatMap(argument => listCaptures(argument, /(?<!== )['`]([\w.:*]+)['`]/g))
     .map(key => (key.includes(':') ? key : `${defaultNamespace}:${key}`))
