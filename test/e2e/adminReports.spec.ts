@@ -1,4 +1,5 @@
 import { buildReport } from '../builders';
+import { openLink } from './support/actions';
 import { logTypedDuration, submitOpenReport } from './support/activity';
 import { createCongregation, signInToApi } from './support/devApi';
 import {
@@ -61,7 +62,7 @@ test("a paper report appears on the member's open phone with who entered it", as
 }) => {
   const [secretary, , publisher] = await createThreeMembers();
   const memberPhone = await openPhone(publisher);
-  await memberPhone.evaluate(() => window.sheaf.links.openUrl('sheaf://report/2026-03'));
+  await openLink(memberPhone, 'sheaf://report/2026-03');
   const phone = await openPhone(secretary);
   await openSection(phone, 'Secretary');
 

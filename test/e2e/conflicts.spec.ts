@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { waitForChart } from './support/actions';
 import { createMemberWithLog, pullServerRecords } from './support/activity';
 import {
   expect,
@@ -11,8 +12,7 @@ import {
 
 async function editNoteOffline(phone: Page, note: string, now: string) {
   await openSection(phone, 'History');
-  // Unlike a phone, the preview downloads its chart library on first use.
-  await expect(phone.locator('canvas')).toBeVisible();
+  await waitForChart(phone);
   await phone.context().setOffline(true);
   await setPhoneTime(phone, now);
   await pressButton(phone, /^April/);

@@ -1,3 +1,4 @@
+import { chooseOption } from './support/actions';
 import { createMemberWithLog } from './support/activity';
 import { expect, pressButton, test } from './support/fixtures';
 import { getLauncher, WITH_LAUNCHER } from './support/launcher';
@@ -9,7 +10,7 @@ test('acceptance 10: the widget shows the new total after logging 1 h', async ({
   await expect(widget).toHaveText('April 0 h', { useInnerText: true });
 
   await widget.getByRole('button', { name: 'Log activity' }).click();
-  await phone.getByRole('radio', { name: '1 h', exact: true }).click();
+  await chooseOption(phone, '1 h');
   await pressButton(phone, 'Save');
 
   await expect(widget).toHaveText('April 1 h', { useInnerText: true });

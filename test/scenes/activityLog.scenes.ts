@@ -1,5 +1,6 @@
+import { chooseOption } from '../e2e/support/actions';
 import { pressButton } from '../e2e/support/fixtures';
-import { chooseOption, closeSheet, fillField } from './support/actions';
+import { closeSheet, fillField } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

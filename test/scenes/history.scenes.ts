@@ -1,6 +1,6 @@
+import { chooseOption, waitForChart } from '../e2e/support/actions';
 import { createMemberWithLog } from '../e2e/support/activity';
 import { openSection, pressButton } from '../e2e/support/fixtures';
-import { chooseOption, waitForChart } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

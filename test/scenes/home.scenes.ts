@@ -1,3 +1,4 @@
+import { chooseOption } from '../e2e/support/actions';
 import { createMemberWithLog } from '../e2e/support/activity';
 import { createCongregation } from '../e2e/support/devApi';
 import {
@@ -7,7 +8,7 @@ import {
   pressButton,
   setPhoneTime,
 } from '../e2e/support/fixtures';
-import { chooseOption, closeSheet } from './support/actions';
+import { closeSheet } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

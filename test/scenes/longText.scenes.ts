@@ -1,5 +1,5 @@
+import { openLink } from '../e2e/support/actions';
 import { openSection, pressButton } from '../e2e/support/fixtures';
-import { openLink } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 import { LONG_NAME, createAccountWithLongText } from './support/longText';

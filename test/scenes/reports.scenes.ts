@@ -1,8 +1,9 @@
 import { buildReport } from '../builders';
+import { chooseOption, openLink } from '../e2e/support/actions';
 import { createMemberWithLog, submitOpenReport } from '../e2e/support/activity';
 import { signInToApi } from '../e2e/support/devApi';
 import { pressButton, setPhoneTime } from '../e2e/support/fixtures';
-import { chooseOption, closeSheet, openLink } from './support/actions';
+import { closeSheet } from './support/actions';
 import { NOW, test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

@@ -1,8 +1,9 @@
 import { buildContact } from '../builders';
+import { chooseFile } from '../e2e/support/actions';
 import { createMemberWithLog } from '../e2e/support/activity';
 import { signInToApi } from '../e2e/support/devApi';
 import { expect, getVisibleText, openSection, pressButton } from '../e2e/support/fixtures';
-import { chooseFile, closeSheet, fillField } from './support/actions';
+import { closeSheet, fillField } from './support/actions';
 import { NOW, test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

@@ -1,7 +1,9 @@
+import { chooseFile } from '../e2e/support/actions';
 import { createCongregation } from '../e2e/support/devApi';
 import { openSection, pressButton } from '../e2e/support/fixtures';
 import { createSecretaryAndPublisher } from '../e2e/support/meetings';
-import { chooseFile, closeSheet, openMembers } from './support/actions';
+import { openMembers } from '../e2e/support/secretary';
+import { closeSheet } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

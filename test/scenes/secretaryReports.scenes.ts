@@ -1,5 +1,7 @@
+import { waitForChart } from '../e2e/support/actions';
 import { openSection, pressButton } from '../e2e/support/fixtures';
-import { closeSheet, openMembers, suspendRequests, waitForChart } from './support/actions';
+import { openMembers } from '../e2e/support/secretary';
+import { closeSheet, suspendRequests } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

@@ -1,5 +1,7 @@
+import { openLink } from '../e2e/support/actions';
+import { logPresetDuration } from '../e2e/support/activity';
 import { pressButton } from '../e2e/support/fixtures';
-import { closeSheet, logTwoHours, openLink, restartApp } from './support/actions';
+import { closeSheet, restartApp } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 
@@ -40,7 +42,7 @@ test('an unsent change', async ({ openPhone, sample }) => {
   await inspectScene(phone, 'SyncStatus/synced', 'Everything is synced');
   await pressButton(phone, 'Back');
   await phone.context().setOffline(true);
-  await logTwoHours(phone);
+  await logPresetDuration(phone, '2 h');
   await pressButton(phone, 'Pending 1');
   await inspectScene(phone, 'SyncStatus/offline', 'Waiting to sync');
   await pressButton(phone, 'Back');

@@ -1,8 +1,9 @@
-import { createMemberWithLog, pullServerRecords } from '../e2e/support/activity';
+import { openLink } from '../e2e/support/actions';
+import { createMemberWithLog, logPresetDuration, pullServerRecords } from '../e2e/support/activity';
 import { signInToApi } from '../e2e/support/devApi';
 import { pressButton, signIn } from '../e2e/support/fixtures';
 import { createSecretaryAndPublisher } from '../e2e/support/meetings';
-import { closeSheet, fillField, logTwoHours, openLink, suspendRequests } from './support/actions';
+import { closeSheet, fillField, suspendRequests } from './support/actions';
 import { test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 
@@ -36,7 +37,7 @@ test('an expired session with an unsent entry', async ({ openPhone, sample }) =>
   const account = await createMemberWithLog('regular');
   const phone = await openPhone(account);
   await phone.context().setOffline(true);
-  await logTwoHours(phone);
+  await logPresetDuration(phone, '2 h');
   const api = await signInToApi(account);
   await api.put('/me/password', {
     currentPassword: account.password,

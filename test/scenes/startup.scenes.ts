@@ -1,5 +1,6 @@
+import { chooseOption } from '../e2e/support/actions';
 import { expect, openSection, pressButton, signIn } from '../e2e/support/fixtures';
-import { chooseOption, failDatabase, restartApp, suspendRequests } from './support/actions';
+import { failDatabase, restartApp, suspendRequests } from './support/actions';
 import { followSystemTheme, test } from './support/fixtures';
 import { inspectScene } from './support/inspectScene';
 

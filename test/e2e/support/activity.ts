@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../../../src/api/schemas';
 import type { LogEntry, Role } from '../../../src/domain/records';
 import { buildLogEntry } from '../../builders';
+import { chooseOption } from './actions';
 import { createCongregation, signInToApi, type Account } from './devApi';
 import { pressButton } from './fixtures';
 
@@ -36,7 +37,7 @@ export async function submitOpenReport(phone: Page): Promise<void> {
 /** Logs one of the preset durations, such as "2 h", from Home. */
 export async function logPresetDuration(phone: Page, duration: string): Promise<void> {
   await pressButton(phone, 'Log');
-  await phone.getByRole('radio', { name: duration, exact: true }).click();
+  await chooseOption(phone, duration);
   await pressButton(phone, 'Save');
 }
 
