@@ -21,6 +21,7 @@ const layerZones = [
     from: './src',
     except: ['./database', './domain', './platform/services.ts'],
   },
+  { target: ['./src/components/*.ts*', './src/components/form'], from: './src/state' },
   { target: './src/sync', from: ['./src/state', './src/components', './src/navigation'] },
   { target: './src/+([0-9])-*/**', from: ['./src/database', './src/sync', './src/api/client.ts'] },
   { target: ['./src/!(platform|widget)/**', './src/*.ts*'], from: './src/platform/native' },

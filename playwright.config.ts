@@ -6,7 +6,7 @@ import {
   DATABASE_URL,
   PREVIEW_PORT,
   PREVIEW_URL,
-} from './test/e2e/support/environment';
+} from './test/devServer/environment';
 
 const VITE_OPTIONS = '--config dev/vite.config.mts --logLevel warn';
 

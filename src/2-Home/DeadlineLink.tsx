@@ -5,10 +5,10 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Divider } from '../components/Divider';
 import { Icon } from '../components/Icon';
-import { ReportStatusBadge } from '../components/ReportStatusBadge';
+import { ReportStatusBadge } from '../components/records/ReportStatusBadge';
 import { getOpeningDate } from '../domain/deadlines';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { SPACING, stateStyles, TOUCH_TARGET } from '../theme';
 import { useDaysLeftText } from './useDaysLeftText';
 
@@ -35,7 +35,7 @@ export function DeadlineLink({ summary }: { summary: MonthSummary }): ReactEleme
         style={({ pressed }) => [styles.link, pressed && stateStyles.pressed]}
       >
         <AppText variant="secondary" color="textMuted" style={styles.text}>
-          {capitalize(text)}
+          {capitalizeText(text)}
         </AppText>
         {report && <ReportStatusBadge status={report.status} />}
         <Icon name="chevron-forward" size={16} color="textMuted" />

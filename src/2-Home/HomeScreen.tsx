@@ -1,22 +1,22 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AssistantMonthRow } from '../components/AssistantMonthRow';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
-import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { IconButton } from '../components/IconButton';
 import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
+import { AssistantMonthRow } from '../components/records/AssistantMonthRow';
+import { FirstSyncProgress } from '../components/records/FirstSyncProgress';
+import { useSyncRefresh } from '../components/records/useSyncRefresh';
 import { getMonthOfDate } from '../domain/calendar';
 import { getHomeReportMonth, summarizeMonth, type SummaryInput } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import type { ScreenProps } from '../navigation/routes';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useProfile, useToday } from '../state/hooks';
 import { useSummaryInput } from '../state/monthSummaryHooks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
-import { useSyncRefresh } from '../state/useSyncRefresh';
 import { DeadlineLink } from './DeadlineLink';
 import { HoursCard } from './HoursCard';
 import { ReportPrompt } from './ReportPrompt';
@@ -37,9 +37,9 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
 
   return (
     <SectionScreen
-      title={capitalize(formatMonth(getMonthOfDate(today)))}
+      title={capitalizeText(formatMonth(getMonthOfDate(today)))}
       subtitle={t('subtitle', {
-        date: capitalize(formatDate(today, 'weekdayDay')),
+        date: capitalizeText(formatDate(today, 'weekdayDay')),
         congregation: congregation.name,
       })}
       actions={

@@ -12,7 +12,7 @@ import { showSuccessToast } from '../components/toast';
 import { MAX_HOURS_PER_MONTH } from '../domain/limits';
 import type { MonthSummary } from '../domain/monthSummary';
 import type { Month } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useUpdateMonthSettingsMutation } from '../state/monthEndpoints';
 
 type HoursByMonth = Record<Month, number | null>;
@@ -64,7 +64,7 @@ export function PriorHoursSheet({ months, onClose }: PriorHoursSheetProps): Reac
               key={month}
               control={control}
               name={month}
-              label={capitalize(formatMonth(month))}
+              label={capitalizeText(formatMonth(month))}
               max={MAX_HOURS_PER_MONTH}
             />
           ))}

@@ -7,7 +7,7 @@ import { Banner } from '../components/Banner';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { SPACING } from '../theme';
 import { useDaysLeftText } from './useDaysLeftText';
 
@@ -31,7 +31,7 @@ export function ReportPrompt({ summary }: { summary: MonthSummary }): ReactEleme
     return (
       <Banner
         icon="document-text-outline"
-        title={capitalize(t('common:titles.monthReport', { month }))}
+        title={capitalizeText(t('common:titles.monthReport', { month }))}
         message={
           <>
             <AppText variant="secondary" color="warning">

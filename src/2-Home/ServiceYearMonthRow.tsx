@@ -11,7 +11,7 @@ import { getCreditHours } from '../domain/credit';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import { getGoalRatio } from '../domain/pace';
 import type { ServiceYearMonth } from '../domain/serviceYear';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 import { SPACING } from '../theme';
 
@@ -21,7 +21,7 @@ export function ServiceYearMonthRow({ summary }: { summary: ServiceYearMonth }):
   const navigation = useNavigation();
   const currentMonth = getMonthOfDate(useToday());
   const { month, creditedMinutes, goalHours } = summary;
-  const title = capitalize(formatMonth(month));
+  const title = capitalizeText(formatMonth(month));
   const isCounted = summary.reportingRole === 'regular';
 
   function getSubtitle(): string | undefined {

@@ -12,7 +12,7 @@ import { hasSubmittedReport, summarizeMonth, type SummaryInput } from '../domain
 import type { CalendarDate } from '../domain/records';
 import { canUnsubmit } from '../domain/reports';
 import type { TimerIssue } from '../domain/timer';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useDiscardTimerMutation } from '../state/timerEndpoints';
 
 const ISSUE_ICONS: Record<TimerIssue, IconName> = {
@@ -83,7 +83,7 @@ export function TimerIssueSheet({
     <BottomSheet
       isVisible
       icon={ISSUE_ICONS[issue]}
-      title={capitalize(t(`timer.issues.${issue}.title`, textValues))}
+      title={capitalizeText(t(`timer.issues.${issue}.title`, textValues))}
       onClose={onClose}
     >
       <AppText color="textMuted">{t(`timer.issues.${issue}.message`, textValues)}</AppText>

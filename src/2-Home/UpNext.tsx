@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ContactRow } from '../components/ContactRow';
 import { ListGroup } from '../components/ListGroup';
 import { SectionHeader } from '../components/SectionHeader';
+import { ContactRow } from '../components/records/ContactRow';
 import { showSection } from '../navigation/sections';
 import { useListContactsQuery } from '../state/contactEndpoints';
 import { useToday } from '../state/hooks';

@@ -6,7 +6,7 @@ import { useDatePicker } from '../components/useDatePicker';
 import { addDays } from '../domain/calendar';
 import { MIN_DATE } from '../domain/limits';
 import type { CalendarDate } from '../domain/records';
-import { capitalize } from '../i18n/formatters';
+import { capitalizeText } from '../i18n/formatters';
 import type { LogEntryValues } from './logEntryValues';
 
 const OTHER_DATE = 'other';
@@ -34,8 +34,8 @@ export function DateChips({ control, today }: DateChipsProps): ReactElement {
         label={t('common:labels.date')}
         layout="fill"
         options={[
-          { value: today, label: capitalize(t('common:relativeDate.today')) },
-          { value: yesterday, label: capitalize(t('common:relativeDate.yesterday')) },
+          { value: today, label: capitalizeText(t('common:relativeDate.today')) },
+          { value: yesterday, label: capitalizeText(t('common:relativeDate.yesterday')) },
           { value: OTHER_DATE, label: t('date.other'), icon: 'calendar-outline' },
         ]}
         value={[today, yesterday].includes(field.value) ? field.value : OTHER_DATE}

@@ -10,7 +10,7 @@ import { FieldError } from '../components/form/FieldError';
 import { getYear } from '../domain/calendar';
 import { MINUTE_STEP, roundDownToStep } from '../domain/duration';
 import { MAX_MINUTES_PER_DAY } from '../domain/limits';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 import { SPACING } from '../theme';
 import { DurationPartInput } from './DurationPartInput';
@@ -46,7 +46,7 @@ export function DurationField({
     rules: { validate: (_duration, values) => validate(values) },
   });
   const totalMinutes = toMinutes(field.value);
-  const dateText = capitalize(
+  const dateText = capitalizeText(
     formatDate(date, getYear(date) === getYear(today) ? 'weekdayDayMonth' : 'full'),
   );
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../components/Notice';
-import { UnsubmitButton } from '../components/UnsubmitButton';
+import { UnsubmitButton } from '../components/records/UnsubmitButton';
 import type { MonthSummary } from '../domain/monthSummary';
 import { canUnsubmit } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';

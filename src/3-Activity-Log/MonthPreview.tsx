@@ -9,7 +9,7 @@ import { MINUTES_PER_HOUR } from '../domain/duration';
 import { previewMonthTotal, type EntryTime } from '../domain/monthPreview';
 import type { SummaryInput } from '../domain/monthSummary';
 import { getGoalRatio } from '../domain/pace';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { SPACING } from '../theme';
 import { toMinutes, type LogEntryValues } from './logEntryValues';
 
@@ -26,7 +26,7 @@ export function MonthPreview({ control, input, storedEntry }: MonthPreviewProps)
   const entry = { date, minutes: toMinutes(duration), isCredit };
   const { month, totalMinutes, goalHours } = previewMonthTotal(input, entry, storedEntry);
   const hours = totalMinutes / MINUTES_PER_HOUR;
-  const label = capitalize(t('preview.label', { month: formatMonth(month) }));
+  const label = capitalizeText(t('preview.label', { month: formatMonth(month) }));
 
   return (
     <View style={styles.preview}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ReportFigureFields } from '../components/form/ReportFigureFields';
+import { ReportFigureFields } from '../components/records/ReportFigureFields';
 import type { MonthSummary } from '../domain/monthSummary';
 import type { ReportValues } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { FormScreen } from '../components/FormScreen';
-import { ReportSyncNotice } from '../components/ReportSyncNotice';
+import { ReportSyncNotice } from '../components/records/ReportSyncNotice';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useProfile } from '../state/hooks';
 
 interface ReportLayoutProps {
@@ -24,7 +24,7 @@ export function ReportLayout({ summary, footer, children }: ReportLayoutProps): 
     <FormScreen title={t('common:titles.monthlyReport')} footer={footer}>
       <View>
         <AppText role="heading" variant="screenTitle" isCentered>
-          {capitalize(formatMonth(summary.month, 'monthYear'))}
+          {capitalizeText(formatMonth(summary.month, 'monthYear'))}
         </AppText>
         <AppText variant="secondary" color="textMuted" isCentered>
           {t('subtitle', {

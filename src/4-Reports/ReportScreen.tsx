@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { FormScreen } from '../components/FormScreen';
 import { LocalErrorState } from '../components/LocalErrorState';
+import { FirstSyncProgress } from '../components/records/FirstSyncProgress';
 import type { ScreenProps } from '../navigation/routes';
 import { useMonthSummary } from '../state/monthSummaryHooks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';

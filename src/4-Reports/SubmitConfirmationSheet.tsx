@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../components/ConfirmationSheet';
 import { Divider } from '../components/Divider';
-import { ReportFigureList } from '../components/ReportFigureList';
+import { ReportFigureList } from '../components/records/ReportFigureList';
 import { showSuccessToast } from '../components/toast';
 import { getReportFigures, type ReportSubmission } from '../domain/reports';
 import { useFormatters } from '../i18n/formatters';

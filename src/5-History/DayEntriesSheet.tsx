@@ -5,7 +5,7 @@ import { Button } from '../components/Button';
 import { ListGroup } from '../components/ListGroup';
 import { SheetRows } from '../components/SheetRows';
 import type { CalendarDate, LogEntry, Stored } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { EntryRow } from './EntryRow';
 
 interface DayEntriesSheetProps {
@@ -29,7 +29,7 @@ export function DayEntriesSheet({
   return (
     <BottomSheet
       isVisible
-      title={capitalize(formatDate(date, 'weekdayDayMonth'))}
+      title={capitalizeText(formatDate(date, 'weekdayDayMonth'))}
       onClose={onClose}
       footer={
         <Button

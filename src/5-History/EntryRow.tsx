@@ -5,10 +5,10 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Icon } from '../components/Icon';
 import { ListRow } from '../components/ListRow';
-import { useSyncStateBadge } from '../components/useSyncStateBadge';
+import { useSyncStateBadge } from '../components/records/useSyncStateBadge';
 import { getDayOfMonth } from '../domain/calendar';
 import type { LogEntry, Stored } from '../domain/records';
-import { capitalize, joinDetails, useFormatters } from '../i18n/formatters';
+import { capitalizeText, joinDetails, useFormatters } from '../i18n/formatters';
 import { getToneColorName, SPACING } from '../theme';
 
 const DATE_COLUMN_WIDTH = 34;
@@ -54,7 +54,7 @@ export const EntryRow = memo(function EntryRowContent({
             {getDayOfMonth(date)}
           </AppText>
           <AppText variant="label" color="textMuted">
-            {capitalize(formatDate(date, 'weekdayShort'))}
+            {capitalizeText(formatDate(date, 'weekdayShort'))}
           </AppText>
         </View>
       }

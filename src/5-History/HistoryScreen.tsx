@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FirstSyncProgress } from '../components/FirstSyncProgress';
 import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
+import { FirstSyncProgress } from '../components/records/FirstSyncProgress';
 import { useSummaryInput } from '../state/monthSummaryHooks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { MonthList } from './MonthList';

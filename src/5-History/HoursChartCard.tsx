@@ -9,7 +9,7 @@ import { Statistic, StatisticRow } from '../components/Statistic';
 import { getMonthOfDate } from '../domain/calendar';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import type { RecentMonths } from '../domain/history';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 
 export function HoursChartCard({ recentMonths }: { recentMonths: RecentMonths }): ReactElement {
@@ -27,7 +27,7 @@ export function HoursChartCard({ recentMonths }: { recentMonths: RecentMonths })
         </AppText>
         {selected && (
           <AppText variant="secondary" color="textMuted">
-            {`${capitalize(formatMonth(selected.month, 'monthShort'))} · `}
+            {`${capitalizeText(formatMonth(selected.month, 'monthShort'))} · `}
             <AppText variant="secondaryStrong" color="accent">
               {formatHours(selected.countedMinutes / MINUTES_PER_HOUR)}
             </AppText>

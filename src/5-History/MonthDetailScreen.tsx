@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { StackScreen } from '../components/StackScreen';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import type { ScreenProps } from '../navigation/routes';
 import { useListMonthEntriesQuery } from '../state/logEntryEndpoints';
 import { useMonthSummary } from '../state/monthSummaryHooks';
@@ -21,7 +21,7 @@ export function MonthDetailScreen({ route }: ScreenProps<'MonthDetail'>): ReactE
   }
 
   return (
-    <StackScreen title={capitalize(formatMonth(month, 'monthYear'))}>
+    <StackScreen title={capitalizeText(formatMonth(month, 'monthYear'))}>
       {error ? (
         <ScreenScroll>
           <LocalErrorState failure={error} onRetry={refetchQueries} />

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
-import { ReportStateBadge } from '../components/ReportStateBadge';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import { getCountedFigures } from '../domain/history';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, joinDetails, useFormatters } from '../i18n/formatters';
+import { capitalizeText, joinDetails, useFormatters } from '../i18n/formatters';
 import { logEntryEndpoints } from '../state/logEntryEndpoints';
+import { ReportStateBadge } from './ReportStateBadge';
 import { getParticipationKey } from './getParticipationKey';
 
 export const MonthRow = memo(function MonthRowContent({
@@ -30,7 +30,7 @@ export const MonthRow = memo(function MonthRowContent({
   ];
   return (
     <ListRow
-      title={capitalize(formatMonth(month))}
+      title={capitalizeText(formatMonth(month))}
       subtitle={joinDetails(figures)}
       trailing={<ReportStateBadge summary={summary} />}
       onPressIn={() => prefetchEntries(month)}

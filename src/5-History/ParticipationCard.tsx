@@ -8,7 +8,7 @@ import { Icon } from '../components/Icon';
 import { Statistic, StatisticRow } from '../components/Statistic';
 import type { RecentMonths } from '../domain/history';
 import type { MonthSummary } from '../domain/monthSummary';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { createThemedStyles, RADIUS, SPACING } from '../theme';
 import { getParticipationKey } from './getParticipationKey';
 
@@ -66,7 +66,7 @@ function ParticipationCell({ summary }: { summary: MonthSummary }): ReactElement
         color={hasParticipated ? 'text' : 'textMuted'}
         maxFontSizeMultiplier={1.4}
       >
-        {capitalize(formatMonth(summary.month, 'monthShort'))}
+        {capitalizeText(formatMonth(summary.month, 'monthShort'))}
       </AppText>
     </View>
   );

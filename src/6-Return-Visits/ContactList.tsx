@@ -2,9 +2,9 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddButton } from '../components/AddButton';
 import { ChoiceChips } from '../components/ChoiceChips';
-import { ContactRow } from '../components/ContactRow';
 import { EmptyState } from '../components/EmptyState';
 import { SectionedList } from '../components/SectionedList';
+import { ContactRow } from '../components/records/ContactRow';
 import type { ScrollOptions } from '../components/useScrollProps';
 import {
   CONTACT_FILTERS,

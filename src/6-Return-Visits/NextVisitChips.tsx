@@ -7,7 +7,7 @@ import { useDatePicker } from '../components/useDatePicker';
 import { addDays } from '../domain/calendar';
 import { MAX_DATE } from '../domain/limits';
 import type { CalendarDate } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 
 const PRESETS = [
@@ -51,7 +51,7 @@ export function NextVisitChips({ value, onChange }: NextVisitChipsProps): ReactE
           icon="calendar-outline"
           label={
             isOtherDate
-              ? capitalize(formatDate(value, 'weekdayDayMonthShort'))
+              ? capitalizeText(formatDate(value, 'weekdayDayMonthShort'))
               : t('nextVisit.otherDate')
           }
           isSelected={isOtherDate}

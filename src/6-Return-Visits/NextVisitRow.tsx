@@ -6,7 +6,7 @@ import { showFailureToast } from '../components/toast';
 import { getYear } from '../domain/calendar';
 import { getScheduleGroup } from '../domain/contacts';
 import type { CalendarDate, Contact } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useUpdateContactMutation } from '../state/contactEndpoints';
 import { useToday } from '../state/hooks';
 import { NextVisitChips } from './NextVisitChips';
@@ -25,7 +25,7 @@ export function NextVisitRow({ contact: { id, nextVisitAt } }: { contact: Contac
     }
     const dateStyle = getYear(nextVisitAt) === getYear(today) ? 'weekdayDayMonth' : 'full';
     return {
-      title: capitalize(formatDate(nextVisitAt, dateStyle)),
+      title: capitalizeText(formatDate(nextVisitAt, dateStyle)),
       subtitle: t('detail.nextVisit', { relativeDate: formatRelativeDate(nextVisitAt, today) }),
     };
   }

@@ -4,11 +4,11 @@ import { EmptyState } from '../components/EmptyState';
 import { LocalErrorState } from '../components/LocalErrorState';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionScreen } from '../components/SectionScreen';
+import { useSyncRefresh } from '../components/records/useSyncRefresh';
 import type { ScreenProps } from '../navigation/routes';
 import { useListContactsQuery } from '../state/contactEndpoints';
 import { useAppSelector } from '../state/hooks';
 import { selectHasSynced } from '../state/syncSlice';
-import { useSyncRefresh } from '../state/useSyncRefresh';
 import { ContactList } from './ContactList';
 
 export function ReturnVisitsScreen({ navigation }: ScreenProps<'ReturnVisits'>): ReactElement {

@@ -5,7 +5,7 @@ import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { getYear } from '../domain/calendar';
 import type { Visit } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { useToday } from '../state/hooks';
 import { createThemedStyles, RADIUS, SPACING, stateStyles } from '../theme';
 
@@ -40,7 +40,7 @@ export function VisitRow({
       </View>
       <View style={styles.text}>
         <AppText variant="label" color="textMuted">
-          {capitalize(formatDate(date, isCurrentYear ? 'weekdayDayMonthMedium' : 'full'))}
+          {capitalizeText(formatDate(date, isCurrentYear ? 'weekdayDayMonthMedium' : 'full'))}
         </AppText>
         <AppText variant="bodyStrong">{topic || t('visit.untitled')}</AppText>
         {Boolean(note) && (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '../components/EmptyState';
-import { FirstSyncProgress } from '../components/FirstSyncProgress';
+import { FirstSyncProgress } from '../components/records/FirstSyncProgress';
 import type { TalkPeriod } from '../domain/talks';
 import { useIsFirstSyncPending } from '../state/useIsFirstSyncPending';
 import { SPACING } from '../theme';

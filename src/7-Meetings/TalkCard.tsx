@@ -5,9 +5,9 @@ import { AppText } from '../components/AppText';
 import { Badge } from '../components/Badge';
 import { Card } from '../components/Card';
 import { Icon } from '../components/Icon';
-import { useSyncStateBadge } from '../components/useSyncStateBadge';
+import { useSyncStateBadge } from '../components/records/useSyncStateBadge';
 import type { Stored, Talk } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { SPACING } from '../theme';
 
@@ -52,7 +52,7 @@ export function TalkCard({ talk, timeZone, isNext, onPress }: TalkCardProps): Re
       <View style={styles.content}>
         <View style={[styles.date, { minWidth: DATE_COLUMN_WIDTH * fontScale }]}>
           <AppText variant="label" color="textMuted">
-            {capitalize(formatInstant(talk.date, timeZone, 'weekdayShort'))}
+            {capitalizeText(formatInstant(talk.date, timeZone, 'weekdayShort'))}
           </AppText>
           <AppText variant="statistic" color={isNext ? 'accent' : 'text'} style={styles.day}>
             {formatInstant(talk.date, timeZone, 'day')}

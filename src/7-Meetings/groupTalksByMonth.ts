@@ -2,7 +2,7 @@ import type { ListSection } from '../components/SectionedList';
 import { getLocalDate, getMonthOfDate, getYear } from '../domain/calendar';
 import { groupBy } from '../domain/groupBy';
 import type { Instant, Month, Stored, Talk } from '../domain/records';
-import { capitalize, type Formatters } from '../i18n/formatters';
+import { capitalizeText, type Formatters } from '../i18n/formatters';
 
 /** Keeps the order of `talks`. A month outside the year of `now` has its year in the title. */
 export function groupTalksByMonth(
@@ -16,7 +16,9 @@ export function groupTalksByMonth(
   const currentYear = getYear(getMonth(now));
   return [...groupBy(talks, talk => getMonth(talk.date))].map(([month, data]) => ({
     key: month,
-    title: capitalize(formatMonth(month, getYear(month) === currentYear ? 'month' : 'monthYear')),
+    title: capitalizeText(
+      formatMonth(month, getYear(month) === currentYear ? 'month' : 'monthYear'),
+    ),
     data,
   }));
 }

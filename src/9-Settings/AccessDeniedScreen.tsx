@@ -4,9 +4,9 @@ import { EmptyState } from '../components/EmptyState';
 import { Notice } from '../components/Notice';
 import { Screen } from '../components/Screen';
 import { ScreenScroll } from '../components/ScreenScroll';
+import { useSyncRefresh } from '../components/records/useSyncRefresh';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppSelector } from '../state/hooks';
-import { useSyncRefresh } from '../state/useSyncRefresh';
 import { DataRows } from './DataRows';
 
 /** The only screen of a member who was removed while signed in. */

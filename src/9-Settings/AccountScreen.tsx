@@ -7,7 +7,7 @@ import { PersonHeading } from '../components/PersonHeading';
 import { ScreenScroll } from '../components/ScreenScroll';
 import { SectionHeader } from '../components/SectionHeader';
 import { StackScreen } from '../components/StackScreen';
-import { useMemberRows } from '../components/useMemberRows';
+import { useMemberRows } from '../components/records/useMemberRows';
 import type { ScreenProps } from '../navigation/routes';
 import { useProfile } from '../state/hooks';
 

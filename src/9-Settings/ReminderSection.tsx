@@ -7,7 +7,7 @@ import { Stepper } from '../components/Stepper';
 import { SwitchRow } from '../components/SwitchRow';
 import { showFailureToast } from '../components/toast';
 import { MAX_DAYS_BEFORE, type ReminderSettings } from '../domain/reminders';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { PermissionBanner } from '../reminders/PermissionBanner';
 import { useAppDispatch, useAppSelector, useProfile } from '../state/hooks';
 import { enableNotifications } from '../state/remindersSlice';
@@ -52,7 +52,7 @@ export function ReminderSection(): ReactElement {
             subtitle={
               permission === 'granted' &&
               nextReportReminderAt &&
-              capitalize(formatInstant(nextReportReminderAt, timezone, 'dateTime'))
+              capitalizeText(formatInstant(nextReportReminderAt, timezone, 'dateTime'))
             }
             trailing={
               <Stepper

@@ -6,11 +6,11 @@ import { EmptyState } from '../components/EmptyState';
 import { ErrorState } from '../components/ErrorState';
 import { SectionedList } from '../components/SectionedList';
 import { StackScreen } from '../components/StackScreen';
+import { useSyncRefresh } from '../components/records/useSyncRefresh';
 import { getRecordKey, isUnsent } from '../domain/syncedRecords';
 import { getErrorMessage } from '../i18n/getErrorMessage';
 import { useAppSelector } from '../state/hooks';
 import { useListUnsyncedChangesQuery } from '../state/syncEndpoints';
-import { useSyncRefresh } from '../state/useSyncRefresh';
 import { UnsyncedRecordRow } from './UnsyncedRecordRow';
 import { useSyncSummary } from './useSyncSummary';
 

@@ -1,5 +1,5 @@
 import type { Change } from '../domain/syncedRecords';
-import { capitalize, joinDetails, type Formatters } from '../i18n/formatters';
+import { capitalizeText, joinDetails, type Formatters } from '../i18n/formatters';
 
 /** The details by which a member recognizes a record, such as "3 Apr 2026 · 2 h". */
 export function describeRecord(item: Change, formatters: Formatters): string {
@@ -21,7 +21,7 @@ function listDetails(
       return [formatDate(record.date, 'dayMonthYearShort'), record.topic];
     case 'monthSettings':
     case 'reports':
-      return [capitalize(formatMonth(record.month, 'monthYear'))];
+      return [capitalizeText(formatMonth(record.month, 'monthYear'))];
     case 'talks':
       return [record.title];
   }

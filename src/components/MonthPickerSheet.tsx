@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { createMonth, getYear, listMonths, MONTHS_PER_YEAR } from '../domain/calendar';
 import { MAX_MONTH, MIN_MONTH } from '../domain/limits';
 import type { Month } from '../domain/records';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { RADIUS, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
@@ -67,7 +67,7 @@ function MonthGrid({ value, maxMonth = MAX_MONTH, onChange }: MonthChoiceProps):
         {listMonths(createMonth(year, 1), createMonth(year, MONTHS_PER_YEAR)).map(month => (
           <Chip
             key={month}
-            label={capitalize(formatMonth(month, 'monthShort'))}
+            label={capitalizeText(formatMonth(month, 'monthShort'))}
             aria-label={formatMonth(month, 'monthYear')}
             isSelected={month === value}
             isDisabled={month < MIN_MONTH || month > maxMonth}

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import { addMonths } from '../domain/calendar';
 import { MAX_MONTH, MIN_MONTH } from '../domain/limits';
-import { capitalize, useFormatters } from '../i18n/formatters';
+import { capitalizeText, useFormatters } from '../i18n/formatters';
 import { stateStyles, TOUCH_TARGET } from '../theme';
 import { AppText } from './AppText';
 import { MonthPickerSheet, type MonthChoiceProps } from './MonthPickerSheet';
@@ -15,7 +15,7 @@ export function MonthSwitcher(props: MonthChoiceProps): ReactElement {
   const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  const monthName = capitalize(formatMonth(value, 'monthYear'));
+  const monthName = capitalizeText(formatMonth(value, 'monthYear'));
   return (
     <PeriodSwitcher
       previous={{

@@ -1,4 +1,4 @@
-import { capitalize, getFormatters } from './formatters';
+import { capitalizeText, getFormatters } from './formatters';
 import { applyLanguage } from '.';
 
 async function getLocaleFormatters(deviceLocale: string) {
@@ -22,7 +22,7 @@ test.each([
 test('a month that stands alone can be capitalized', async () => {
   const { formatMonth } = await getLocaleFormatters('es-MX');
 
-  expect(capitalize(formatMonth('2027-01'))).toBe('Enero');
+  expect(capitalizeText(formatMonth('2027-01'))).toBe('Enero');
 });
 
 test.each([

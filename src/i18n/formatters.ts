@@ -50,7 +50,7 @@ const RELATIVE_UNITS = [
   { name: 'day', dayCount: 1 },
 ] as const;
 
-/** Results have mid-sentence case ("enero", "today"). Use `capitalize` for one that stands alone. */
+/** Results have mid-sentence case ("enero", "today"). Use `capitalizeText` for one that stands alone. */
 export interface Formatters {
   /** 0 for Sunday, 1 for Monday. */
   firstDayOfWeek: 0 | 1;
@@ -74,7 +74,7 @@ export interface Formatters {
   formatTimeZone(timeZone: string): string;
 }
 
-export function capitalize(text: string): string {
+export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 

@@ -12,7 +12,7 @@ import { displayName as appName } from '../../app.json';
 import { MINUTES_PER_HOUR } from '../domain/duration';
 import { getGoalRatio } from '../domain/pace';
 import { i18n } from '../i18n';
-import { capitalize, getFormatters } from '../i18n/formatters';
+import { capitalizeText, getFormatters } from '../i18n/formatters';
 import { LINK_PREFIX } from '../navigation/deepLinks';
 import type { WidgetContent } from '../platform/services';
 import { FONTS, RADIUS, SPACING, type ColorName, type Theme } from '../theme';
@@ -62,7 +62,7 @@ function HoursCard({ context, ...hours }: WithRenderContext<Hours>): ReactElemen
       <FlexWidget style={styles.row}>
         <FlexWidget style={styles.summary}>
           <TextWidget
-            text={capitalize(formatMonth(month))}
+            text={capitalizeText(formatMonth(month))}
             maxLines={1}
             style={{ ...styles.label, color: colors.textMuted }}
           />

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createCongregation, listMail, signInToApi, type Account } from './support/devApi';
+import { createCongregation, listMail, signInToApi, type Account } from '../devServer/devApi';
 import {
   expect,
   expectSynced,

@@ -1,7 +1,7 @@
 import { buildReport } from '../builders';
+import { createCongregation, signInToApi } from '../devServer/devApi';
 import { openLink } from './support/actions';
 import { logTypedDuration, submitOpenReport } from './support/activity';
-import { createCongregation, signInToApi } from './support/devApi';
 import {
   expect,
   expectSynced,

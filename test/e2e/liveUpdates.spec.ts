@@ -2,8 +2,8 @@
 import type { Page } from '@playwright/test';
 import type { Schemas } from '../../src/api/schemas';
 import { buildTalk } from '../builders';
+import { signInToApi, type Account } from '../devServer/devApi';
 import { createMemberWithLog, logPresetDuration, submitOpenReport } from './support/activity';
-import { signInToApi, type Account } from './support/devApi';
 import {
   expect,
   expectSynced,

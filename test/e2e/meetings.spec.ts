@@ -1,6 +1,6 @@
 import { buildTalk } from '../builders';
+import { signInToApi } from '../devServer/devApi';
 import { pullServerRecords } from './support/activity';
-import { signInToApi } from './support/devApi';
 import { expect, getVisibleText, openSection, pressButton, test } from './support/fixtures';
 import { addTalk, createSecretaryAndPublisher } from './support/meetings';
 

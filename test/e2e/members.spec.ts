@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { createCongregation, listMail } from './support/devApi';
+import { createCongregation, listMail } from '../devServer/devApi';
 import { expect, expectSynced, getVisibleText, pressButton, test } from './support/fixtures';
 import { openMembers } from './support/secretary';
 

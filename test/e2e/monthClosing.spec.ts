@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import type { AdminMember } from '../../src/domain/records';
 import { buildReport } from '../builders';
+import { createCongregation, signInToApi, type Account } from '../devServer/devApi';
 import { chooseFile } from './support/actions';
-import { createCongregation, signInToApi, type Account } from './support/devApi';
 import { expect, getVisibleText, openSection, pressButton, test } from './support/fixtures';
 import { expectReportCounts, readSharedContent } from './support/secretary';
 

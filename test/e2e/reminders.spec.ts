@@ -1,5 +1,5 @@
+import { api } from '../devServer/devApi';
 import { createMemberWithLog } from './support/activity';
-import { api } from './support/devApi';
 import { expect, expectSynced, pressButton, test } from './support/fixtures';
 import { getLauncher, WITH_LAUNCHER } from './support/launcher';
 

@@ -1,8 +1,8 @@
 import type { Page } from '@playwright/test';
 import { buildContact, buildVisit } from '../builders';
+import { createCongregation, signInToApi, type Account } from '../devServer/devApi';
+import { API_URL } from '../devServer/environment';
 import { pullServerRecords } from './support/activity';
-import { createCongregation, signInToApi, type Account } from './support/devApi';
-import { API_URL } from './support/environment';
 import {
   expect,
   expectSynced,

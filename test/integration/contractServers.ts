@@ -1,7 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { DEFAULT_NOW } from '../builders';
-import { api as devApi, createCongregation, listMail } from '../e2e/support/devApi';
-import { API_URL } from '../e2e/support/environment';
+import { api as devApi, createCongregation, listMail } from '../devServer/devApi';
+import { API_URL } from '../devServer/environment';
 import { startServer } from '../startServer';
 
 // Each `createMember` takes a role, or null for an account that is no member.

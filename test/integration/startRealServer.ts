@@ -1,5 +1,5 @@
-import { startDevServer } from '../e2e/support/devServer';
-import { DATABASE_URL } from '../e2e/support/environment';
+import { DATABASE_URL } from '../devServer/environment';
+import { startDevServer } from '../devServer/serverProcess';
 
 export default async function startRealServer() {
   globalThis.serverProcess = await startDevServer(DATABASE_URL);

@@ -1,4 +1,4 @@
-import { stopDevServer } from '../e2e/support/devServer';
+import { stopDevServer } from '../devServer/serverProcess';
 
 export default function stopRealServer() {
   return stopDevServer(globalThis.serverProcess);

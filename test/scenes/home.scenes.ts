@@ -1,6 +1,6 @@
+import { createCongregation } from '../devServer/devApi';
 import { chooseOption } from '../e2e/support/actions';
 import { createMemberWithLog } from '../e2e/support/activity';
-import { createCongregation } from '../e2e/support/devApi';
 import {
   expect,
   getVisibleText,

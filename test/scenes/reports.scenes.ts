@@ -1,7 +1,7 @@
 import { buildReport } from '../builders';
+import { signInToApi } from '../devServer/devApi';
 import { chooseOption, openLink } from '../e2e/support/actions';
 import { createMemberWithLog, submitOpenReport } from '../e2e/support/activity';
-import { signInToApi } from '../e2e/support/devApi';
 import { pressButton, setPhoneTime } from '../e2e/support/fixtures';
 import { closeSheet } from './support/actions';
 import { NOW, test } from './support/fixtures';

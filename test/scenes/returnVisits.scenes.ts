@@ -1,7 +1,7 @@
 import { buildContact } from '../builders';
+import { signInToApi } from '../devServer/devApi';
 import { chooseFile } from '../e2e/support/actions';
 import { createMemberWithLog } from '../e2e/support/activity';
-import { signInToApi } from '../e2e/support/devApi';
 import { expect, getVisibleText, openSection, pressButton } from '../e2e/support/fixtures';
 import { closeSheet, fillField } from './support/actions';
 import { NOW, test } from './support/fixtures';

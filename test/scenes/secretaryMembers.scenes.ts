@@ -1,5 +1,5 @@
+import { createCongregation } from '../devServer/devApi';
 import { chooseFile } from '../e2e/support/actions';
-import { createCongregation } from '../e2e/support/devApi';
 import { openSection, pressButton } from '../e2e/support/fixtures';
 import { createSecretaryAndPublisher } from '../e2e/support/meetings';
 import { openMembers } from '../e2e/support/secretary';

@@ -1,6 +1,6 @@
+import { signInToApi } from '../devServer/devApi';
 import { openLink } from '../e2e/support/actions';
 import { createMemberWithLog, logPresetDuration, pullServerRecords } from '../e2e/support/activity';
-import { signInToApi } from '../e2e/support/devApi';
 import { pressButton, signIn } from '../e2e/support/fixtures';
 import { createSecretaryAndPublisher } from '../e2e/support/meetings';
 import { closeSheet, fillField, suspendRequests } from './support/actions';

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { PersonHeading } from '../../components/PersonHeading';
-import { useMemberRows } from '../../components/useMemberRows';
+import { useMemberRows } from '../../components/records/useMemberRows';
 import type { AdminMember } from '../../domain/records';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, useFormatters } from '../../i18n/formatters';
 import { useProfile } from '../../state/hooks';
 import { AccessBanner } from './AccessBanner';
 import { getMemberStatus, MemberBadge } from './MemberBadge';
@@ -34,7 +34,7 @@ export function MemberDetails({ member }: { member: AdminMember }): ReactElement
         <ListRow
           icon="calendar-outline"
           title={t('fields.firstReportMonth')}
-          value={capitalize(formatMonth(member.firstReportMonth, 'monthYear'))}
+          value={capitalizeText(formatMonth(member.firstReportMonth, 'monthYear'))}
         />
       </ListGroup>
       <ListGroup>

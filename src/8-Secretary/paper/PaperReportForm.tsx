@@ -8,15 +8,15 @@ import { FailureNotice } from '../../components/FailureNotice';
 import { FormScreen } from '../../components/FormScreen';
 import { Notice } from '../../components/Notice';
 import { PersonHeading } from '../../components/PersonHeading';
-import { ReportFigureFields } from '../../components/form/ReportFigureFields';
 import { TextField } from '../../components/form/TextField';
 import { useDiscardGuard } from '../../components/form/useDiscardGuard';
+import { ReportFigureFields } from '../../components/records/ReportFigureFields';
 import { showSuccessToast } from '../../components/toast';
 import { getCongregationDate } from '../../domain/deadlines';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import type { CalendarDate, Month } from '../../domain/records';
 import { getReportFigures, type ReportValues } from '../../domain/reports';
-import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, joinDetails, useFormatters } from '../../i18n/formatters';
 import type { RouteParams } from '../../navigation/routes';
 import { useEnterReportMutation } from '../../state/adminReportEndpoints';
 import { useCongregationDate, useProfile } from '../../state/hooks';
@@ -88,7 +88,9 @@ export function PaperReportForm(props: PaperReportFormProps): ReactElement {
 
   return (
     <FormScreen
-      title={capitalize(t('common:titles.monthReport', { month: formatMonth(month, 'monthYear') }))}
+      title={capitalizeText(
+        t('common:titles.monthReport', { month: formatMonth(month, 'monthYear') }),
+      )}
       actions={
         remainingCount > 0 && (
           <Button

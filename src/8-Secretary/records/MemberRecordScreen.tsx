@@ -9,6 +9,7 @@ import { PersonHeading } from '../../components/PersonHeading';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { StackScreen } from '../../components/StackScreen';
 import { Statistic, StatisticRow } from '../../components/Statistic';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
 import { getLatestOpenMonth } from '../../domain/deadlines';
 import { getServiceYear } from '../../domain/serviceYear';
 import { joinDetails, useFormatters } from '../../i18n/formatters';
@@ -17,7 +18,6 @@ import { useGetMemberRecordQuery } from '../../state/adminReportEndpoints';
 import { useCongregationDate } from '../../state/hooks';
 import { QueryStatus } from '../QueryStatus';
 import { useCsvExport } from '../useCsvExport';
-import { usePullToRefresh } from '../usePullToRefresh';
 import { RecordRow } from './RecordRow';
 import { ServiceYearSwitcher } from './ServiceYearSwitcher';
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/schemas';
 import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, useFormatters } from '../../i18n/formatters';
 import { describeReport } from '../describeReport';
 
 interface RecordRowProps {
@@ -19,7 +19,7 @@ export function RecordRow({ record, row, isOpen }: RecordRowProps): ReactElement
   const { formatMonth } = useFormatters();
   const navigation = useNavigation();
   const { month, reportingRole, report } = row;
-  const title = capitalize(formatMonth(month));
+  const title = capitalizeText(formatMonth(month));
 
   function openForm(): void {
     const member = { id: record.memberId, displayName: record.displayName, reportingRole };

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { Schemas } from '../../api/schemas';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { ReportStatusBadge } from '../../components/ReportStatusBadge';
+import { ReportStatusBadge } from '../../components/records/ReportStatusBadge';
 import type { Month } from '../../domain/records';
-import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, joinDetails, useFormatters } from '../../i18n/formatters';
 import { describeReport } from '../describeReport';
 
 interface ReportRowProps {
@@ -38,7 +38,7 @@ export const ReportRow = memo(function ReportRowContent({
       leading={<Avatar name={displayName} />}
       title={displayName}
       subtitle={joinDetails([
-        month !== listMonth && capitalize(formatMonth(month, 'monthYearShort')),
+        month !== listMonth && capitalizeText(formatMonth(month, 'monthYearShort')),
         countedMonth !== listMonth && t('summary.countsIn', { month: formatMonth(countedMonth) }),
         describeReport(report),
       ])}

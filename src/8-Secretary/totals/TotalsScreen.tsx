@@ -10,13 +10,13 @@ import { Notice } from '../../components/Notice';
 import { ScreenScroll } from '../../components/ScreenScroll';
 import { StackScreen } from '../../components/StackScreen';
 import { showFailureToast } from '../../components/toast';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { usePullToRefresh } from '../../components/usePullToRefresh';
+import { capitalizeText, useFormatters } from '../../i18n/formatters';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices } from '../../platform/ServicesContext';
 import { useGetAdminReportsQuery } from '../../state/adminReportEndpoints';
 import { useProfile } from '../../state/hooks';
 import { QueryStatus } from '../QueryStatus';
-import { usePullToRefresh } from '../usePullToRefresh';
 import { CloseMonthButton } from './CloseMonthButton';
 import { ReopenMonthButton } from './ReopenMonthButton';
 import { TotalsTable } from './TotalsTable';
@@ -42,7 +42,7 @@ export function TotalsScreen({ route: { params: filter } }: ScreenProps<'Totals'
 
   return (
     <StackScreen
-      title={capitalize(t('totals.title', { month: formatMonth(month, 'monthYear') }))}
+      title={capitalizeText(t('totals.title', { month: formatMonth(month, 'monthYear') }))}
       actions={
         overview && (
           <IconButton

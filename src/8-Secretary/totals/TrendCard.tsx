@@ -5,7 +5,7 @@ import { ChoiceChips } from '../../components/ChoiceChips';
 import { MonthBarChart } from '../../components/MonthBarChart';
 import { SectionHeader } from '../../components/SectionHeader';
 import { Statistic, StatisticRow } from '../../components/Statistic';
-import { capitalize, joinDetails, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, joinDetails, useFormatters } from '../../i18n/formatters';
 import { useGetReportTrendQuery, type ReportFilter } from '../../state/adminReportEndpoints';
 import { QueryStatus } from '../QueryStatus';
 import { ROLE_FIGURES, sumFigure, type Figure } from './figures';
@@ -43,7 +43,7 @@ export function TrendCard({ filter }: { filter: ReportFilter }): ReactElement {
             value={formatNumber(selectedValue)}
             label={joinDetails([
               t(`figures.${figure}`),
-              capitalize(formatMonth(selectedMonth, 'monthYear')),
+              capitalizeText(formatMonth(selectedMonth, 'monthYear')),
             ])}
           />
         </StatisticRow>

@@ -1,7 +1,7 @@
 import type { Schemas } from '../../api/schemas';
 import { REPORTING_ROLES } from '../../domain/roles';
 import { i18n } from '../../i18n';
-import { capitalize, getFormatters, joinDetails } from '../../i18n/formatters';
+import { capitalizeText, getFormatters, joinDetails } from '../../i18n/formatters';
 import { isFigureTotalled, ROLE_FIGURES, type Figure } from './figures';
 
 /** "Hours: 461" */
@@ -17,7 +17,7 @@ export function formatTotalsText(
   congregationName: string,
   groupName?: string,
 ): string {
-  const monthName = capitalize(getFormatters().formatMonth(month, 'monthYear'));
+  const monthName = capitalizeText(getFormatters().formatMonth(month, 'monthYear'));
   const roleParagraphs = REPORTING_ROLES.map(role => {
     const figures = ROLE_FIGURES.filter(figure => isFigureTotalled(figure, role));
     const lines = figures.map(figure => describeFigure(figure, totals[role][figure]));

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { MAX_DATE, MIN_DATE } from '../../domain/limits';
 import type { CalendarDate } from '../../domain/records';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, useFormatters } from '../../i18n/formatters';
 import { useDatePicker } from '../useDatePicker';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './fieldProps';
@@ -41,7 +41,7 @@ export function DateField<Values extends FieldValues, Name extends FieldPath<Val
         hint={hint}
         errorMessage={fieldState.error?.message}
         icon="calendar-outline"
-        valueText={capitalize(formatDate(field.value, 'full'))}
+        valueText={capitalizeText(formatDate(field.value, 'full'))}
         onPress={openPicker}
       />
       {picker}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
-import { capitalize, useFormatters } from '../../i18n/formatters';
+import { capitalizeText, useFormatters } from '../../i18n/formatters';
 import { MonthPickerSheet } from '../MonthPickerSheet';
 import { PickerBox } from './PickerBox';
 import type { FieldProps } from './fieldProps';
@@ -23,7 +23,7 @@ export function MonthField<Values extends FieldValues, Name extends FieldPath<Va
         hint={hint}
         errorMessage={fieldState.error?.message}
         icon="calendar-outline"
-        valueText={capitalize(formatMonth(field.value, 'monthYear'))}
+        valueText={capitalizeText(formatMonth(field.value, 'monthYear'))}
         onPress={() => setIsPickerVisible(true)}
       />
       <MonthPickerSheet

@@ -2,8 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Schemas } from '../../../src/api/schemas';
 import type { LogEntry, Role } from '../../../src/domain/records';
 import { buildLogEntry } from '../../builders';
+import { createCongregation, signInToApi, type Account } from '../../devServer/devApi';
 import { chooseOption } from './actions';
-import { createCongregation, signInToApi, type Account } from './devApi';
 import { pressButton } from './fixtures';
 
 /** Creates a member who has reported since March 2026 and has `entries` on the server. */

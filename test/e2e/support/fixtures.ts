@@ -1,6 +1,6 @@
 import { test as baseTest, expect, type BrowserContextOptions, type Page } from '@playwright/test';
 import { DEFAULT_NOW } from '../../builders';
-import { api, type Account } from './devApi';
+import { api, type Account } from '../../devServer/devApi';
 
 interface Fixtures {
   /** The instant at which every clock stands when a test starts. */

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { createCongregation } from './devApi';
+import { createCongregation } from '../../devServer/devApi';
 import { openSection, pressButton } from './fixtures';
 
 export function createSecretaryAndPublisher() {

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import { text as readText } from 'node:stream/consumers';
 import { addCleanupTask } from '../../cleanup';
-import { API_URL } from '../../e2e/support/environment';
+import { API_URL } from '../../devServer/environment';
 
 interface RecordedRequest {
   path: string;

@@ -5,7 +5,7 @@ import { TestPhone } from '../../TestPhone';
 import { DEFAULT_NOW } from '../../builders';
 import { addCleanupTask } from '../../cleanup';
 import { createTestServices } from '../../createTestServices';
-import { api as devApi } from '../../e2e/support/devApi';
+import { api as devApi } from '../../devServer/devApi';
 import { FaultProxy } from './FaultProxy';
 import { EDITS } from './edits';
 

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { getSessionClient } from '../../../src/state/sessionClient';
 import { DEFAULT_NOW } from '../../builders';
 import { runCleanupTasks } from '../../cleanup';
-import { api as devApi } from '../../e2e/support/devApi';
+import { api as devApi } from '../../devServer/devApi';
 import { createSimulatedPhone } from './SimulatedPhone';
 import { EDITS } from './edits';
 import {

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import sampleAccounts from '../../../dev/accounts.json';
-import { api, type Account } from '../../e2e/support/devApi';
+import { api, type Account } from '../../devServer/devApi';
 import { test as endToEndTest, expect } from '../../e2e/support/fixtures';
 import { restartApp } from './actions';
 import { DEFAULT_VARIANT } from './variants';

@@ -1,5 +1,5 @@
 import { buildContact, buildLogEntry, buildReport, buildTalk, buildVisit } from '../../builders';
-import { createCongregation, signInToApi, type Account } from '../../e2e/support/devApi';
+import { createCongregation, signInToApi, type Account } from '../../devServer/devApi';
 
 const LONG_WORD = 'Wolfeschlegelsteinhausenbergerdorff';
 const LONG_SENTENCE = `The tall house behind the ${LONG_WORD} bakery, third floor, second door on the left`;

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AdminMember, Member } from '../domain/records';
-import { useFormatters } from '../i18n/formatters';
-import { ListRow } from './ListRow';
+import type { AdminMember, Member } from '../../domain/records';
+import { useFormatters } from '../../i18n/formatters';
+import { ListRow } from '../ListRow';
 
 /** A member's role, goal and group. They are an array, so that a `ListGroup` can divide them. */
 export function useMemberRows(member: Member | AdminMember): ReactNode[] {

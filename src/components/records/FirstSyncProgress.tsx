@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '../i18n/formatters';
-import { getErrorMessage } from '../i18n/getErrorMessage';
-import { useAppDispatch, useAppSelector } from '../state/hooks';
-import { requestSync } from '../state/syncThunks';
-import { Banner } from './Banner';
-import { Button, type Action } from './Button';
-import { ErrorState } from './ErrorState';
-import { Skeleton } from './Skeleton';
+import { useFormatters } from '../../i18n/formatters';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useAppDispatch, useAppSelector } from '../../state/hooks';
+import { requestSync } from '../../state/syncThunks';
+import { Banner } from '../Banner';
+import { Button, type Action } from '../Button';
+import { ErrorState } from '../ErrorState';
+import { Skeleton } from '../Skeleton';
 
 /** Replaces a screen's content while the phone holds only part of the member's records. */
 export function FirstSyncProgress({ fallbackAction }: { fallbackAction?: Action }): ReactElement {

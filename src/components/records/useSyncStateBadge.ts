@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { SyncState } from '../domain/records';
-import type { BadgeProps } from './Badge';
+import type { SyncState } from '../../domain/records';
+import type { BadgeProps } from '../Badge';
 
 type SyncStateBadge = Required<Pick<BadgeProps, 'label' | 'tone' | 'icon'>>;
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MonthSummary } from '../domain/monthSummary';
-import { getErrorMessage } from '../i18n/getErrorMessage';
-import { useDismissConflictMutation } from '../state/syncEndpoints';
-import { Notice } from './Notice';
-import { showFailureToast } from './toast';
+import type { MonthSummary } from '../../domain/monthSummary';
+import { getErrorMessage } from '../../i18n/getErrorMessage';
+import { useDismissConflictMutation } from '../../state/syncEndpoints';
+import { Notice } from '../Notice';
+import { showFailureToast } from '../toast';
 
 /** Says why the server did not apply this phone's report or Unsubmit. */
 export function ReportSyncNotice({ summary }: { summary: MonthSummary }): ReactElement | null {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import type { ReportFigures } from '../domain/reports';
-import { useFormatters } from '../i18n/formatters';
+import type { ReportFigures } from '../../domain/reports';
+import { useFormatters } from '../../i18n/formatters';
 
 interface ReportFigureLine {
   label: string;

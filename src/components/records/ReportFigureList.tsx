@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { ReportFigures } from '../domain/reports';
-import { SPACING } from '../theme';
-import { AppText } from './AppText';
+import type { ReportFigures } from '../../domain/reports';
+import { SPACING } from '../../theme';
+import { AppText } from '../AppText';
 import { useReportFigureLines } from './useReportFigureLines';
 
 export function ReportFigureList({ figures }: { figures: ReportFigures }): ReactElement {

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MonthSummary } from '../domain/monthSummary';
-import { canUnsubmit } from '../domain/reports';
-import { useFormatters } from '../i18n/formatters';
-import { useUnsubmitReportMutation } from '../state/reportEndpoints';
-import { Button } from './Button';
-import { ConfirmationSheet } from './ConfirmationSheet';
-import { showFailureToast, showSuccessToast } from './toast';
+import type { MonthSummary } from '../../domain/monthSummary';
+import { canUnsubmit } from '../../domain/reports';
+import { useFormatters } from '../../i18n/formatters';
+import { useUnsubmitReportMutation } from '../../state/reportEndpoints';
+import { Button } from '../Button';
+import { ConfirmationSheet } from '../ConfirmationSheet';
+import { showFailureToast, showSuccessToast } from '../toast';
 
 /** Unsubmit with its confirmation. It renders nothing without a report or after the deadline. */
 export function UnsubmitButton({ summary }: { summary: MonthSummary }): ReactElement | null {

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { MonthSummary } from '../domain/monthSummary';
-import { ASSISTANT_MONTH_GOALS, getAssignedRole } from '../domain/roles';
-import { useFormatters } from '../i18n/formatters';
-import { useProfile } from '../state/hooks';
-import { useUpdateMonthSettingsMutation } from '../state/monthEndpoints';
-import { ListGroup } from './ListGroup';
-import { ListRow } from './ListRow';
-import { OptionSheet } from './OptionSheet';
-import { showFailureToast } from './toast';
+import type { MonthSummary } from '../../domain/monthSummary';
+import { ASSISTANT_MONTH_GOALS, getAssignedRole } from '../../domain/roles';
+import { useFormatters } from '../../i18n/formatters';
+import { useProfile } from '../../state/hooks';
+import { useUpdateMonthSettingsMutation } from '../../state/monthEndpoints';
+import { ListGroup } from '../ListGroup';
+import { ListRow } from '../ListRow';
+import { OptionSheet } from '../OptionSheet';
+import { showFailureToast } from '../toast';
 
 /** Lets a publisher serve one unsubmitted month as an assistant. Other roles see nothing. */
 export function AssistantMonthRow({ summary }: { summary: MonthSummary }): ReactElement | null {

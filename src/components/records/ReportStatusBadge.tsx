@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReportStatus } from '../domain/records';
-import { Badge, type BadgeProps } from './Badge';
+import type { ReportStatus } from '../../domain/records';
+import { Badge, type BadgeProps } from '../Badge';
 
 const BADGE_PROPS: Record<ReportStatus, Omit<BadgeProps, 'label'>> = {
   draft: { tone: 'neutral' },

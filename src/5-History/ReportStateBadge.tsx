@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Badge } from '../components/Badge';
+import { ReportStatusBadge } from '../components/records/ReportStatusBadge';
 import type { MonthSummary } from '../domain/monthSummary';
 import { useFormatters } from '../i18n/formatters';
-import { Badge } from './Badge';
-import { ReportStatusBadge } from './ReportStatusBadge';
 
 interface ReportStateBadgeProps {
   summary: Pick<MonthSummary, 'reportState' | 'deadlineDate'>;

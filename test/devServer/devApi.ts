@@ -1,7 +1,7 @@
 // The routes that only the development server has.
 import { randomUUID } from 'node:crypto';
 import axios from 'axios';
-import type { Role } from '../../../src/domain/records';
+import type { Role } from '../../src/domain/records';
 import { API_URL } from './environment';
 
 export const api = axios.create({ baseURL: API_URL, adapter: 'fetch' });

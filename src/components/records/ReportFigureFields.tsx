@@ -7,8 +7,8 @@ import type { ReportingRole } from '../../domain/records';
 import { validateReport, type ReportValues } from '../../domain/reports';
 import { getErrorMessage } from '../../i18n/getErrorMessage';
 import { ListGroup } from '../ListGroup';
-import { ChoiceField } from './ChoiceField';
-import { StepperField } from './StepperField';
+import { ChoiceField } from '../form/ChoiceField';
+import { StepperField } from '../form/StepperField';
 
 const ERROR_FIELDS: Record<ReportErrorCode, keyof ReportValues> = {
   participation_required: 'participated',

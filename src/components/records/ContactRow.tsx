@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { countDaysBetween, DAYS_PER_WEEK, getYear } from '../domain/calendar';
-import { getScheduleGroup, type ContactSummary } from '../domain/contacts';
-import type { CalendarDate } from '../domain/records';
-import { capitalize, useFormatters, type DateStyle } from '../i18n/formatters';
-import { AppText } from './AppText';
-import { Avatar } from './Avatar';
-import { Badge } from './Badge';
-import { ListRow } from './ListRow';
+import { countDaysBetween, DAYS_PER_WEEK, getYear } from '../../domain/calendar';
+import { getScheduleGroup, type ContactSummary } from '../../domain/contacts';
+import type { CalendarDate } from '../../domain/records';
+import { capitalizeText, useFormatters, type DateStyle } from '../../i18n/formatters';
+import { AppText } from '../AppText';
+import { Avatar } from '../Avatar';
+import { Badge } from '../Badge';
+import { ListRow } from '../ListRow';
 
 interface ContactRowProps {
   contact: ContactSummary;
@@ -51,12 +51,12 @@ export const ContactRow = memo(function ContactRowContent({
 function NextVisitLabel({ date, today }: Record<'date' | 'today', CalendarDate>): ReactElement {
   const { formatDate, formatRelativeDate } = useFormatters();
   if (getScheduleGroup(date, today) === 'due') {
-    const label = capitalize(formatRelativeDate(date, today));
+    const label = capitalizeText(formatRelativeDate(date, today));
     return <Badge label={label} tone={date === today ? 'warning' : 'danger'} />;
   }
   return (
     <AppText variant="secondary" color="textMuted">
-      {capitalize(formatDate(date, getShortestDateStyle(date, today)))}
+      {capitalizeText(formatDate(date, getShortestDateStyle(date, today)))}
     </AppText>
   );
 }
