@@ -47,7 +47,6 @@ export function MonthPickerSheet({
 }
 
 function MonthGrid({ value, maxMonth = MAX_MONTH, onChange }: MonthChoiceProps): ReactElement {
-  const { t } = useTranslation();
   const { formatMonth } = useFormatters();
   const [year, setYear] = useState(getYear(value));
   useChangeAnnouncement(String(year));

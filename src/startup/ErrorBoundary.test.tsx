@@ -14,7 +14,6 @@ async function openFailingScreen() {
       services.links.initialUrl = 'sheaf://log';
     },
   });
-  return user;
 }
 
 test('a screen that throws is replaced by an explanation', async () => {
@@ -24,7 +23,7 @@ test('a screen that throws is replaced by an explanation', async () => {
 });
 
 test('reopening leads to Home and not to the link that failed', async () => {
-  const user = await openFailingScreen();
+  await openFailingScreen();
 
   await pressButton('Reopen Sheaf');
 

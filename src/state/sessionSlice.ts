@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { AppError, type Failure } from '../domain/errors';
 import type { Profile } from '../domain/records';
 
-type SessionStatus =
+export type SessionStatus =
   'starting' | 'startupFailed' | 'signedOut' | 'expired' | 'accessDenied' | 'signedIn';
 
 interface Session {
