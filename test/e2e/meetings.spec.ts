@@ -83,7 +83,9 @@ test('the toast after saving a talk stays above the add button', async ({ openPh
 
   await addTalk(phone, 'Honesty at work');
 
-  const toast = await phone.getByRole('status').boundingBox();
-  const addButton = await phone.getByRole('button', { name: 'Add a talk' }).boundingBox();
-  expect(toast!.y + toast!.height).toBeLessThan(addButton!.y);
+  await expect(async () => {
+    const toast = await phone.getByRole('status').boundingBox();
+    const addButton = await phone.getByRole('button', { name: 'Add a talk' }).boundingBox();
+    expect(toast!.y + toast!.height).toBeLessThan(addButton!.y);
+  }).toPass();
 });
