@@ -54,11 +54,11 @@ async function extendViewport(phone: Page): Promise<void> {
 
 async function checkScene(phone: Page, name: string): Promise<void> {
   expect.soft(await phone.locator('body').innerText(), name).not.toMatch(RAW_TEXT_PATTERN);
-  expect.soft(await listViolations(new AxeBuilder({ page: phone })), `${name}, dark`).toEqual([]);
+  expect.soft(await listViolations(await createAxe(phone)), `${name}, dark`).toEqual([]);
 
   // The themes differ only in colour.
   await applyVariant(phone, VARIANTS.light);
-  const contrastCheck = new AxeBuilder({ page: phone }).withRules('color-contrast');
+  const contrastCheck = (await createAxe(phone)).withRules('color-contrast');
   expect.soft(await listViolations(contrastCheck), `${name}, light`).toEqual([]);
 
   for (const variantName of ['smallGerman', 'largeFrench', 'largeGerman'] as const) {
@@ -66,6 +66,12 @@ async function checkScene(phone: Page, name: string): Promise<void> {
     const faults = await phone.evaluate(listLayoutFaults, LONG_TEXT_PATTERN);
     expect.soft(faults, `${name}, ${variantName}`).toEqual([]);
   }
+}
+
+/** By default every run injects axe's whole source again. */
+async function createAxe(phone: Page): Promise<AxeBuilder> {
+  const isInjected = await phone.evaluate(() => 'axe' in window);
+  return new AxeBuilder({ page: phone, axeSource: isInjected ? ';' : undefined });
 }
 
 async function listViolations(axe: AxeBuilder): Promise<string[]> {
