@@ -29,7 +29,7 @@ async def initialize_database(context: AppContext) -> None:
             "Start it, or set DATABASE_URL."
         ) from None
     async with context.session_factory.begin() as database:
-        await seed_database(database, context.clock.now())
+        await seed_database(database, context.clock.get_now())
     await context.engine.dispose()
 
 

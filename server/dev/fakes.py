@@ -11,14 +11,14 @@ class FakeClock:
     def __init__(self) -> None:
         self._instant: datetime | None = None
 
-    def now(self) -> datetime:
+    def get_now(self) -> datetime:
         return self._instant or datetime.now(UTC)
 
     def set_time(self, instant: datetime | None) -> None:
         self._instant = instant
 
     def advance_time(self, duration: timedelta) -> None:
-        self._instant = self.now() + duration
+        self._instant = self.get_now() + duration
 
 
 class FakeMailer:

@@ -49,7 +49,7 @@ def create_dev_router(clock: FakeClock, mailer: FakeMailer) -> APIRouter:
     async def set_clock(request: ClockState) -> ClockState:
         """Stop the clock at `now`, or return it to the system time if that is null."""
         clock.set_time(request.now)
-        return ClockState(now=clock.now())
+        return ClockState(now=clock.get_now())
 
     @router.get("/mail")
     async def list_mail() -> list[MailMessage]:

@@ -95,7 +95,7 @@ def create_congregation(
     )
 
     async def run_command(context: AppContext) -> None:
-        now = context.clock.now()
+        now = context.clock.get_now()
         async with context.session_factory.begin() as database:
             congregation = await service.create_congregation(database, fields)
             member = await service.appoint_secretary(database, congregation, secretary, now)
@@ -121,7 +121,7 @@ def set_secretary(
     )
 
     async def run_command(context: AppContext) -> None:
-        now = context.clock.now()
+        now = context.clock.get_now()
         async with context.session_factory.begin() as database:
             congregation = await database.scalar(
                 select(models.Congregation).filter_by(code=code.strip().upper())

@@ -3,10 +3,10 @@ from typing import Protocol
 
 
 class Clock(Protocol):
-    def now(self) -> datetime:
+    def get_now(self) -> datetime:
         """Return the current instant as an aware datetime."""
 
 
 class SystemClock:
-    def now(self) -> datetime:
+    def get_now(self) -> datetime:
         return datetime.now(UTC)

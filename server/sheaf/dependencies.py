@@ -42,7 +42,7 @@ Database = Annotated[AsyncSession, Depends(get_database, scope="function")]
 
 
 async def get_current_time(connection: HTTPConnection) -> datetime:
-    return (await get_context(connection)).clock.now()
+    return (await get_context(connection)).clock.get_now()
 
 
 Now = Annotated[datetime, Depends(get_current_time)]

@@ -30,12 +30,12 @@ class Keyring:
         self._primary_key_id = get_key_id(keys[0])
         self._ciphers = {get_key_id(key): AESGCM(key) for key in keys}
 
-    def encrypt(self, plaintext: bytes) -> bytes:
+    def encrypt_bytes(self, plaintext: bytes) -> bytes:
         nonce = os.urandom(NONCE_BYTES)
         cipher = self._ciphers[self._primary_key_id]
         return self._primary_key_id + nonce + cipher.encrypt(nonce, plaintext, None)
 
-    def decrypt(self, value: bytes) -> bytes:
+    def decrypt_bytes(self, value: bytes) -> bytes:
         key_id = value[:KEY_ID_BYTES]
         cipher = self._ciphers.get(key_id)
         if cipher is None:
@@ -56,10 +56,10 @@ class EncryptedBytes(TypeDecorator[bytes]):
     cache_ok = True
 
     def process_bind_param(self, value: bytes | None, dialect: Dialect) -> bytes | None:
-        return None if value is None else _keyrings[dialect].encrypt(value)
+        return None if value is None else _keyrings[dialect].encrypt_bytes(value)
 
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> bytes | None:
-        return None if value is None else _keyrings[dialect].decrypt(value)
+        return None if value is None else _keyrings[dialect].decrypt_bytes(value)
 
 
 class EncryptedText(TypeDecorator[str]):
@@ -67,10 +67,10 @@ class EncryptedText(TypeDecorator[str]):
     cache_ok = True
 
     def process_bind_param(self, value: str | None, dialect: Dialect) -> bytes | None:
-        return None if value is None else _keyrings[dialect].encrypt(value.encode())
+        return None if value is None else _keyrings[dialect].encrypt_bytes(value.encode())
 
     def process_result_value(self, value: bytes | None, dialect: Dialect) -> str | None:
-        return None if value is None else _keyrings[dialect].decrypt(value).decode()
+        return None if value is None else _keyrings[dialect].decrypt_bytes(value).decode()
 
 
 class EncryptedTextList(TypeDecorator[list[str]]):

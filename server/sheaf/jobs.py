@@ -23,7 +23,7 @@ async def send_due_pushes(context: AppContext) -> None:
 
 
 async def delete_expired_rows(context: AppContext) -> None:
-    now = context.clock.now()
+    now = context.clock.get_now()
     oldest_push_date = (now - PUSH_RETENTION).date()
     async with context.session_factory.begin() as database:
         for model in (models.MemberSession, models.SignInToken, models.RateLimitAttempt):

@@ -30,7 +30,7 @@ class Factory:
         return row
 
     async def insert_synced_row(self, congregation_id, row):
-        now = self.context.clock.now()
+        now = self.context.clock.get_now()
         async with self.context.session_factory.begin() as database:
             [row.sync_timestamp] = await allocate_sync_timestamps(database, congregation_id, 1, now)
             row.updated_at = row.updated_at or now
@@ -64,7 +64,7 @@ class Factory:
             reporting_role=reporting_role,
             monthly_goal_hours=DEFAULT_GOAL_HOURS[reporting_role],
         )
-        now = self.context.clock.now()
+        now = self.context.clock.get_now()
         defaults = {
             "congregation": congregation,
             "display_name": f"Member {next(self.sequence)}",
@@ -79,11 +79,11 @@ class Factory:
     async def create_token(self, member, method=SignInMethod.PASSWORD):
         secret = self.context.settings.token_secret
         async with self.context.session_factory.begin() as database:
-            return create_session(database, member, method, secret, self.context.clock.now())
+            return create_session(database, member, method, secret, self.context.clock.get_now())
 
     async def create_report(self, member, month="2026-03", **columns):
         is_draft = columns.get("status") == ReportStatus.DRAFT
-        submitted_at = None if is_draft else self.context.clock.now()
+        submitted_at = None if is_draft else self.context.clock.get_now()
         defaults = {
             "congregation_id": member.congregation_id,
             "member_id": member.id,
@@ -103,7 +103,7 @@ class Factory:
         return await self.insert_synced_row(member.congregation_id, report)
 
     async def create_log_entry(self, member, **columns):
-        today = self.context.clock.now().date()
+        today = self.context.clock.get_now().date()
         defaults = {"date": today, "minutes": 60, "return_visits": 0, "is_credit": False}
         return await self.insert_owned_row(models.LogEntry, member, defaults | columns)
 
@@ -117,7 +117,7 @@ class Factory:
         return await self.insert_owned_row(models.Contact, member, defaults | columns)
 
     async def create_visit(self, member, contact, **columns):
-        today = self.context.clock.now().date()
+        today = self.context.clock.get_now().date()
         defaults = {"contact_id": contact.id, "date": today, "topic": "Hope"}
         return await self.insert_owned_row(models.Visit, member, defaults | columns)
 
@@ -131,7 +131,7 @@ class Factory:
     async def create_talk(self, secretary, **columns):
         defaults = {
             "congregation_id": secretary.congregation_id,
-            "date": self.context.clock.now(),
+            "date": self.context.clock.get_now(),
             "title": "Lessons from the harvest",
             "speaker": "Marco Bellini",
             "updated_by": secretary.id,

@@ -54,15 +54,15 @@ async def load_all_rows(session_factory):
 def test_equal_plaintexts_have_different_ciphertexts():
     keyring = Keyring([os.urandom(32)])
 
-    assert keyring.encrypt(b"text") != keyring.encrypt(b"text")
+    assert keyring.encrypt_bytes(b"text") != keyring.encrypt_bytes(b"text")
 
 
 def test_modified_ciphertext_is_detected():
     keyring = Keyring([os.urandom(32)])
-    ciphertext = keyring.encrypt(b"text")
+    ciphertext = keyring.encrypt_bytes(b"text")
 
     with pytest.raises(InvalidTag):
-        keyring.decrypt(ciphertext[:-1] + bytes([ciphertext[-1] ^ 1]))
+        keyring.decrypt_bytes(ciphertext[:-1] + bytes([ciphertext[-1] ^ 1]))
 
 
 async def test_database_dump_holds_no_private_text(private_rows, database_url, member):

@@ -42,7 +42,9 @@ async def set_password(
     account = await database.get_one(models.Account, session.member.account_id)
     await PASSWORD_LIMIT.lock_key(database, context, account.email)
     await database.refresh(account)
-    if account.password_hash is not None and not can_reset_password(session, context.clock.now()):
+    if account.password_hash is not None and not can_reset_password(
+        session, context.clock.get_now()
+    ):
         await verify_current_password(database, context, account, request.current_password)
 
     account.password_hash = await hash_password(request.new_password)

@@ -28,7 +28,7 @@ async def get_current_session(
         raise UnauthorizedError(ErrorCode.INVALID_TOKEN, "The bearer token is missing.")
     context = await get_context(connection)
     session = await load_session(
-        database, credentials.credentials, context.settings.token_secret, context.clock.now()
+        database, credentials.credentials, context.settings.token_secret, context.clock.get_now()
     )
     set_origin_session(database, session.id)
     return session

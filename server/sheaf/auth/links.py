@@ -43,7 +43,7 @@ def create_link(
 ) -> SignInLink:
     """`member` must come from `lock_member`."""
     token = generate_token()
-    expires_at = context.clock.now() + lifetime
+    expires_at = context.clock.get_now() + lifetime
     database.add(
         models.SignInToken(token_hash=hash_token(token), member_id=member.id, expires_at=expires_at)
     )

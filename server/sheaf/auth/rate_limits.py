@@ -31,7 +31,7 @@ class RateLimit:
     async def check_attempts(self, database: AsyncSession, context: AppContext, key: str) -> None:
         """Raise RateLimitedError if `key`, which must be locked, has no attempt left."""
         key_hash = self._hash_key(context, key)
-        now = context.clock.now()
+        now = context.clock.get_now()
         attempt = models.RateLimitAttempt
         result = await database.scalars(
             select(attempt.expires_at).where(attempt.key_hash == key_hash, attempt.expires_at > now)
@@ -43,7 +43,8 @@ class RateLimit:
     def record_attempt(self, database: AsyncSession, context: AppContext, key: str) -> None:
         database.add(
             models.RateLimitAttempt(
-                key_hash=self._hash_key(context, key), expires_at=context.clock.now() + self.window
+                key_hash=self._hash_key(context, key),
+                expires_at=context.clock.get_now() + self.window,
             )
         )
 

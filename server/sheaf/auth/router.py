@@ -45,7 +45,7 @@ async def verify_link(
     request: VerifyRequest, database: Database, context: Context
 ) -> SignInResponse:
     """Sign in with the single-use token of a magic link or an invitation."""
-    member = await links.consume_token(database, request.token, context.clock.now())
+    member = await links.consume_token(database, request.token, context.clock.get_now())
     return await service.sign_in_member(database, context, member, SignInMethod.LINK)
 
 

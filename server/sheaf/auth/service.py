@@ -47,7 +47,7 @@ async def verify_credentials(
 async def sign_in_member(
     database: AsyncSession, context: AppContext, member: models.Member, method: SignInMethod
 ) -> SignInResponse:
-    now = context.clock.now()
+    now = context.clock.get_now()
     if member.first_signed_in_at is None:
         member.first_signed_in_at = now
         await publish_change(

@@ -23,7 +23,7 @@ PURGE_DELAY = timedelta(hours=24)
 
 async def purge_due_members(context: AppContext) -> None:
     """Complete each due request in a transaction of its own. The row lock claims it."""
-    now = context.clock.now()
+    now = context.clock.get_now()
     claim_request = (
         select(models.DeletionRequest)
         .filter_by(status=DeletionStatus.OPEN)

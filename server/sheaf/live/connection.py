@@ -66,7 +66,7 @@ async def load_active_session(context: AppContext, token: str) -> models.MemberS
     secret = context.settings.token_secret
     async with context.session_factory() as database:
         try:
-            session = await load_session(database, token, secret, context.clock.now())
+            session = await load_session(database, token, secret, context.clock.get_now())
         except UnauthorizedError as error:
             raise WebSocketException(INVALID_SESSION_CLOSE_CODE, str(error)) from None
     if not session.member.active:
@@ -116,7 +116,7 @@ class LiveConnection:
     async def _handle_signals(self) -> None:
         while True:
             signals = await self.subscription.take_signals()
-            if MemberChannel.ACCESS in signals or self._context.clock.now() >= self._expires_at:
+            if MemberChannel.ACCESS in signals or self._context.clock.get_now() >= self._expires_at:
                 await self.refresh_access()
             if ChangeScope.RECORDS in signals:
                 await self._send_change(ChangeScope.RECORDS)

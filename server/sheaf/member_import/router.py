@@ -45,7 +45,9 @@ async def import_members(
     background_tasks: BackgroundTasks,
 ) -> ImportResponse:
     """Add the file's new rows as members, and invite those who have an e-mail address."""
-    members = await service.import_members(database, secretary, member_file, context.clock.now())
+    members = await service.import_members(
+        database, secretary, member_file, context.clock.get_now()
+    )
     await database.commit()
     member_ids = [member.id for member in members if can_invite_member(member)]
     background_tasks.add_task(finish_deliveries, start_invitations(context, member_ids))

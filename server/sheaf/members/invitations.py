@@ -41,7 +41,7 @@ async def send_invitation(context: AppContext, member_id: UUID) -> bool:
             update(models.Member)
             # The address may have been corrected during the delivery.
             .filter_by(id=member.id, account_id=member.account_id)
-            .values(invited_at=context.clock.now() if is_sent else None)
+            .values(invited_at=context.clock.get_now() if is_sent else None)
         )
         await publish_change(
             database, member.congregation_id, Audience.SECRETARIES, ChangeScope.ADMIN

@@ -33,7 +33,7 @@ async def create_member(
 ) -> AdminMember:
     """Add a member, and invite them if they have an address. `accessStatus` gives the outcome."""
     [member] = await service.create_members(
-        database, secretary.congregation, [request], secretary.language, context.clock.now()
+        database, secretary.congregation, [request], secretary.language, context.clock.get_now()
     )
     if can_invite_member(member):
         await invite_member(database, context, background_tasks, member, secretary.language)
@@ -52,7 +52,7 @@ async def update_member(
     """Edit or restore a member. A new address is invited, and earlier invitations are revoked."""
     member = await service.get_member_for_update(database, secretary.congregation_id, id)
     previous_email = member.email
-    await service.update_member(database, member, request, context.clock.now())
+    await service.update_member(database, member, request, context.clock.get_now())
     if member.email != previous_email and can_invite_member(member):
         await invite_member(database, context, background_tasks, member, secretary.language)
     return AdminMember.model_validate(member)

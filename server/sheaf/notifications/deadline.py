@@ -22,7 +22,7 @@ def is_deadline_push_due(congregation: models.Congregation, now: datetime) -> bo
 
 
 async def create_deadline_pushes(context: AppContext) -> None:
-    now = context.clock.now()
+    now = context.clock.get_now()
     # The date in any time zone is within a day of the date in UTC.
     possible_days = [(now + timedelta(days=offset)).day for offset in (-1, 0, 1)]
     async with context.session_factory() as database:

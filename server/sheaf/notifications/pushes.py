@@ -53,7 +53,7 @@ async def list_open_pushes(
     context: AppContext, condition: ColumnElement[bool]
 ) -> list[tuple[models.PushMessage, bool]]:
     """Return (message, is from today), oldest first, for the reports that are still missing."""
-    now = context.clock.now()
+    now = context.clock.get_now()
     async with context.session_factory() as database:
         result = await database.execute(
             select(models.PushMessage, models.Congregation.timezone)
@@ -81,7 +81,7 @@ async def acknowledge_push(context: AppContext, member_id: UUID, push_id: UUID) 
         await database.execute(
             update(models.PushMessage)
             .filter_by(id=push_id, member_id=member_id)
-            .values(acknowledged_at=context.clock.now())
+            .values(acknowledged_at=context.clock.get_now())
         )
 
 
@@ -92,7 +92,7 @@ async def mail_push(context: AppContext, push_id: UUID) -> bool:
     async with context.session_factory.begin() as database:
         push = await database.scalar(
             update_push.filter_by(mailed_at=None)
-            .values(mailed_at=context.clock.now())
+            .values(mailed_at=context.clock.get_now())
             .returning(models.PushMessage)
         )
         if push is None:

@@ -31,7 +31,7 @@ async def remind_missing_members(
     congregation: models.Congregation,
     request: ReminderRequest,
 ) -> ReminderResponse:
-    now = context.clock.now()
+    now = context.clock.get_now()
     if not is_report_open(request.month, now, congregation.timezone):
         raise ConflictError(ErrorCode.REPORT_NOT_OPEN, "month cannot be reported yet.")
 

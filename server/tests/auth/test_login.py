@@ -90,4 +90,4 @@ async def test_first_login_is_recorded(anonymous_client, factory, congregation, 
 
     await log_in(anonymous_client, member)
 
-    assert (await database.get(models.Member, member.id)).first_signed_in_at == clock.now()
+    assert (await database.get(models.Member, member.id)).first_signed_in_at == clock.get_now()

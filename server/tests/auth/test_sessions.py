@@ -30,7 +30,7 @@ async def test_token_signed_with_another_secret_is_refused(
     anonymous_client, member, database, clock
 ):
     token = create_session(
-        database, member, SignInMethod.PASSWORD, SecretStr("x" * 32), clock.now()
+        database, member, SignInMethod.PASSWORD, SecretStr("x" * 32), clock.get_now()
     )
     await database.commit()
     anonymous_client.headers["Authorization"] = f"Bearer {token}"
@@ -72,7 +72,7 @@ async def test_removed_member_can_log_out(member_client, database):
 async def test_token_gets_member_deleted_after_the_purge(
     member_client, member, database, clock, day_count
 ):
-    database.add(models.DeletionRequest(member_id=member.id, requested_at=clock.now()))
+    database.add(models.DeletionRequest(member_id=member.id, requested_at=clock.get_now()))
     await commit_statement(database, delete(models.Member))
     clock.advance_time(timedelta(days=day_count))
 

@@ -24,7 +24,7 @@ async def create_congregation(client, **member_fields):
 async def test_clock_can_be_set(dev_client, clock):
     await dev_client.put("/dev/clock", json={"now": "2026-05-21T08:00:00Z"})
 
-    assert clock.now().isoformat() == "2026-05-21T08:00:00+00:00"
+    assert clock.get_now().isoformat() == "2026-05-21T08:00:00+00:00"
 
 
 @pytest.mark.parametrize(("role", "expected_status"), [("regular", 200), (None, 403)])

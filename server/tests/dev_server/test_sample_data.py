@@ -12,7 +12,7 @@ LOGINS = json.loads(ACCOUNTS_PATH.read_text())
 
 @pytest.fixture(autouse=True)
 async def sample_data(database, clock):
-    await seed_database(database, clock.now())
+    await seed_database(database, clock.get_now())
     await database.commit()
 
 
@@ -33,6 +33,6 @@ async def test_regular_has_reports_for_all_but_the_previous_month(anonymous_clie
 
 
 async def test_seeding_again_adds_nothing(database, clock):
-    await seed_database(database, clock.now())
+    await seed_database(database, clock.get_now())
 
     assert await database.scalar(select(func.count(models.Member.id))) == 64 + 3

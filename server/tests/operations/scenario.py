@@ -47,7 +47,7 @@ async def create_scenario(factory):
     talk = await factory.create_talk(secretary, title=CONGREGATION_TEXT)
     await factory.create_report(publisher, comments=SECRETARY_TEXT)
     await create_private_records(factory, publisher)
-    expires_at = factory.context.clock.now() + timedelta(minutes=1)
+    expires_at = factory.context.clock.get_now() + timedelta(minutes=1)
     await factory.insert_row(
         models.SignInToken(
             token_hash=hash_token(LINK_TOKEN), member_id=publisher.id, expires_at=expires_at

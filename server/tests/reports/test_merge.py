@@ -127,7 +127,7 @@ async def test_later_deadline_leaves_a_stored_report_late(member_client, databas
 async def test_counted_month_survives_unsubmit_and_resubmission(
     member_client, member, factory, clock
 ):
-    updated_at = clock.now() - timedelta(days=1)
+    updated_at = clock.get_now() - timedelta(days=1)
     await factory.create_report(member, counted_month="2026-03", updated_at=updated_at)
 
     response = await send_reports(member_client, build_unsubmit(LATER), build_report(LATEST))

@@ -62,7 +62,9 @@ async def test_page_ends_at_its_250th_contact(member_client):
 
 
 async def test_cursor_does_not_pass_an_uncommitted_write(member_client, member, database, clock):
-    [timestamp] = await allocate_sync_timestamps(database, member.congregation_id, 1, clock.now())
+    [timestamp] = await allocate_sync_timestamps(
+        database, member.congregation_id, 1, clock.get_now()
+    )
     later_push = asyncio.create_task(push_records(member_client, logEntries=[build_entry()]))
     await asyncio.wait([later_push], timeout=0.2)
 
