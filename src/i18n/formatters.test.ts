@@ -100,3 +100,12 @@ test.each([
 
   expect(firstDayOfWeek).toBe(expected);
 });
+
+test.each([
+  ['weekdayDay', 'Friday 8'],
+  ['weekdayDayShort', 'Fri 8'],
+])('%s puts the weekday first in American English', async (style, expected) => {
+  const { formatDate } = await getLocaleFormatters('en-US');
+
+  expect(formatDate('2027-01-08', style)).toBe(expected);
+});

@@ -124,6 +124,12 @@ function formatList(t: TFunction, items: string[]): string {
   return t('list', { leadingItems: items.slice(0, -1).join(', '), lastItem: items.at(-1) });
 }
 
+/** Without a month, Intl's American English puts the day first: "8 Friday". */
+function getDateLocale(locale: string, style: InstantStyle): string {
+  const isWeekdayAndDay = style === 'weekdayDay' || style === 'weekdayDayShort';
+  return isWeekdayAndDay && locale.startsWith('en') ? 'en-GB' : locale;
+}
+
 // Constructing an Intl formatter takes milliseconds on Hermes, so each one is built once.
 const getLocaleFormatters = memoizeByKey((locale: string): Formatters => {
   const t = i18n.getFixedT(locale);
@@ -133,7 +139,10 @@ const getLocaleFormatters = memoizeByKey((locale: string): Formatters => {
   // Every value is written into a Date as UTC and read back as UTC, so no zone can shift it.
   const getDateFormat = memoizeByKey(
     (style: InstantStyle) =>
-      new Intl.DateTimeFormat(locale, { ...INSTANT_STYLES[style], timeZone: 'UTC' }),
+      new Intl.DateTimeFormat(getDateLocale(locale, style), {
+        ...INSTANT_STYLES[style],
+        timeZone: 'UTC',
+      }),
   );
   // On Hermes each `format` call crosses into Java or Objective-C, and screens repeat few dates.
   const getDateFormatter = memoizeByKey((style: DateStyle | MonthStyle) =>
