@@ -1,5 +1,3 @@
-import asyncio
-from concurrent.futures import ThreadPoolExecutor
 from typing import BinaryIO, cast
 from uuid import UUID
 
@@ -9,16 +7,14 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf import models
 from sheaf.errors import ErrorCode, FieldError, InvalidFieldsError, NotFoundError
+from sheaf.executor import run_serially
 from sheaf.notifications.changes import ChangeScope, publish_change
 from sheaf.photos.images import InvalidImageError, reencode_image
-
-# A decoded 40-megapixel image takes 160 MB, so a worker decodes one at a time.
-_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="photos")
 
 
 async def convert_upload(file: BinaryIO) -> bytes:
     try:
-        return await asyncio.get_running_loop().run_in_executor(_executor, reencode_image, file)
+        return await run_serially(lambda: reencode_image(file))
     except InvalidImageError:
         message = "must be a JPEG or PNG of at most 40 megapixels, or 20 if progressive or CMYK"
         error = FieldError(path="file", message=message)
