@@ -1,9 +1,15 @@
 """Pages through a member's changes in `sync_timestamp` order across all synced tables."""
 
+from typing import Any
+
+from pydantic.alias_generators import to_camel
 from sqlalchemy import (
     ColumnElement,
+    DateTime,
     Executable,
     Table,
+    Text,
+    Uuid,
     and_,
     bindparam,
     func,
@@ -14,23 +20,27 @@ from sqlalchemy import (
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from sheaf import models
+from sheaf.members.schemas import Congregation, Member
 from sheaf.photos.service import list_missing_photo_ids
-from sheaf.sync.schemas import PullResponse
+from sheaf.reports.schemas import Report
+from sheaf.schemas import Schema
+from sheaf.sync.records import Contact, LogEntry, MonthSetting, Visit
 from sheaf.sync.tables import fetch_rows
+from sheaf.talks.schemas import Talk
 
 PAGE_SIZE = 1000
 # With its 50 topics, a contact can be five times as large as any other record.
 MAX_CONTACTS_PER_PAGE = 250
 
 # Each table has the name of its field in PullResponse.
-SYNCED_TABLES = (
-    models.LogEntry.__table__,
-    models.Contact.__table__,
-    models.Visit.__table__,
-    models.MonthSetting.__table__,
-    models.Report.__table__,
-    models.Talk.__table__,
-)
+SYNCED_TABLES: dict[Table, type[Schema]] = {
+    models.LogEntry.__table__: LogEntry,
+    models.Contact.__table__: Contact,
+    models.Visit.__table__: Visit,
+    models.MonthSetting.__table__: MonthSetting,
+    models.Report.__table__: Report,
+    models.Talk.__table__: Talk,
+}
 
 
 def get_row_limit(table_name: str) -> int:
@@ -46,14 +56,27 @@ def build_change_filter(table: Table) -> ColumnElement[bool]:
     )
 
 
+def build_json_column(name: str, column: ColumnElement[Any]) -> ColumnElement[Any]:
+    """Give `column` its JSON name and text, which PostgreSQL writes faster than Python does."""
+    if isinstance(column.type, DateTime):
+        column = func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+    elif isinstance(column.type, Uuid):
+        column = column.cast(Text)
+    return column.label(to_camel(name))
+
+
 def build_row_query(table: Table) -> Executable:
-    columns = [column for column in table.c if column.name not in ("member_id", "sync_timestamp")]
-    query = select(*columns).where(build_change_filter(table)).order_by(table.c.sync_timestamp)
+    """Select exactly the fields of the table's schema."""
+    columns = {**table.c, "entered_by_name": models.Member.display_name.expression}
+    field_names = SYNCED_TABLES[table].model_fields
+    query = (
+        select(*(build_json_column(name, columns[name]) for name in field_names))
+        .select_from(table)
+        .where(build_change_filter(table))
+        .order_by(table.c.sync_timestamp)
+    )
     if table is models.Report.__table__:
-        entered_by_name = models.Member.display_name.label("entered_by_name")
-        return query.add_columns(entered_by_name).outerjoin(
-            models.Member, models.Member.id == table.c.entered_by_id
-        )
+        return query.outerjoin(models.Member, models.Member.id == table.c.entered_by_id)
     return query
 
 
@@ -80,7 +103,12 @@ _SUMMARY_QUERY = build_summary_query()
 
 async def load_page(
     database: AsyncSession, member: models.Member, since: int, *, check_photos: bool
-) -> PullResponse:
+) -> dict[str, object]:
+    """Return the JSON fields of a PullResponse.
+
+    The rows stay dictionaries. They were validated when written, and building a model for each
+    would nearly double the request's time.
+    """
     # Authentication read this value, so every write up to it was committed before the queries.
     last_timestamp = member.congregation.last_sync_timestamp
     parameters = {"member_id": member.id, "congregation_id": member.congregation_id, "since": since}
@@ -109,13 +137,11 @@ async def load_page(
     if check_photos or records["contacts"]:
         missing_photo_ids = await list_missing_photo_ids(database, member.id)
 
-    return PullResponse.model_validate(
-        {
-            **records,
-            "missing_photo_ids": missing_photo_ids,
-            "member": member,
-            "congregation": member.congregation,
-            "next_since": next_since,
-            "has_more": next_since < last_timestamp,
-        }
-    )
+    return {
+        **{to_camel(name): rows for name, rows in records.items()},
+        "missingPhotoIds": missing_photo_ids,
+        "member": Member.model_validate(member),
+        "congregation": Congregation.model_validate(member.congregation),
+        "nextSince": next_since,
+        "hasMore": next_since < last_timestamp,
+    }

@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
+from pydantic_core import to_json
 
 from sheaf.auth.dependencies import AUTH_ERROR_RESPONSES, CurrentMember
 from sheaf.dependencies import Database, Now
@@ -22,16 +23,17 @@ async def push_records(
     return await apply_push(database, member, request, now)
 
 
-@router.get("/pull")
+@router.get("/pull", response_model=PullResponse)
 async def pull_records(
     member: CurrentMember,
     database: Database,
     since: Annotated[int, Query(ge=0, le=MAX_SAFE_INTEGER)] = 0,
     check_photos: Annotated[bool, Query(alias="checkPhotos")] = False,
-) -> PullResponse:
+) -> Response:
     """Return up to 1,000 changes. `since` is 0 at first, then the previous `nextSince`.
 
     `missingPhotoIds` lists the photos that the caller's contacts reference and the server lacks.
     It is filled only with `checkPhotos` or on a page that holds a contact.
     """
-    return await load_page(database, member, since, check_photos=check_photos)
+    page = await load_page(database, member, since, check_photos=check_photos)
+    return Response(to_json(page, by_alias=True), media_type="application/json")

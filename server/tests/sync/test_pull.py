@@ -1,8 +1,21 @@
 import asyncio
 from datetime import timedelta
+from uuid import uuid4
 
+from sheaf.sync.schemas import PullResponse
 from sheaf.sync.timestamps import allocate_sync_timestamps
-from tests.payloads import build_contact, build_entries, build_entry, pull_records, push_records
+from tests.payloads import (
+    build_contact,
+    build_entries,
+    build_entry,
+    build_month_setting,
+    build_report,
+    build_talk,
+    build_visit,
+    pull_records,
+    push_records,
+    send_report,
+)
 
 
 async def test_empty_pull_holds_the_member_and_the_congregation(member_client, member):
@@ -109,3 +122,21 @@ async def test_instant_is_returned_in_utc_with_milliseconds(member_client):
     [pulled] = (await pull_records(member_client))["logEntries"]
 
     assert pulled["updatedAt"] == "2026-04-10T10:00:00.123Z"
+
+
+async def test_page_is_written_exactly_as_its_schema_would_write_it(secretary_client):
+    contact = build_contact(photoId=str(uuid4()), nextVisitAt="2026-04-10")
+    await push_records(
+        secretary_client,
+        logEntries=[build_entry()],
+        contacts=[contact],
+        visits=[build_visit(contact)],
+        monthSettings=[build_month_setting()],
+    )
+    await send_report(secretary_client, build_report())
+    await secretary_client.put(f"/talks/{uuid4()}", json=build_talk())
+
+    page = await pull_records(secretary_client)
+
+    assert [name for name, value in page.items() if value == []] == []
+    assert page == PullResponse.model_validate(page).model_dump(mode="json", by_alias=True)
