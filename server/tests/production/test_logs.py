@@ -8,7 +8,7 @@ from sqlalchemy import text
 from dev.smtp_server import REFUSED_ADDRESS
 from tests.factories import PASSWORD
 from tests.mailbox import find_token
-from tests.payloads import build_contact, push_records
+from tests.payloads import build_contact, build_entry, push_records
 from tests.production.processes import ServerProcess
 from tests.sockets import connect_socket
 
@@ -83,10 +83,12 @@ async def test_database_error_is_logged_without_the_row(
 async def test_traceback_is_logged_without_the_note_that_caused_it(
     server, factory, member, member_client
 ):
-    await factory.create_log_entry(member, note="Market square " * 200)
+    overlong_entry = await factory.create_log_entry(member, note="Market square " * 200)
 
-    await member_client.get("/sync/pull")
+    await member_client.post(
+        "/sync/push", json={"logEntries": [build_entry(id=str(overlong_entry.id))]}
+    )
 
     log = await read_final_log(server)
-    assert "in load_page" in log
+    assert "in build_batch" in log
     assert "Market square" not in log
