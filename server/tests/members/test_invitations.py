@@ -19,7 +19,7 @@ async def member_url(secretary_client):
 
 
 @pytest.fixture
-async def stranger(factory):
+async def other_congregation_member(factory):
     return await factory.create_member(await factory.create_congregation(), language="fr")
 
 
@@ -116,10 +116,12 @@ async def test_address_is_locked_after_the_first_sign_in(secretary_client, membe
     assert (response.status_code, response.json()["code"]) == (409, "member_already_joined")
 
 
-async def test_answer_does_not_reveal_another_membership(secretary_client, stranger):
+async def test_answer_does_not_reveal_another_membership(
+    secretary_client, other_congregation_member
+):
     new = await secretary_client.post("/admin/members", json=INVITATION)
     shared = await secretary_client.post(
-        "/admin/members", json=INVITATION | {"email": stranger.email}
+        "/admin/members", json=INVITATION | {"email": other_congregation_member.email}
     )
 
     identity = {"id": None, "email": None}
@@ -127,24 +129,24 @@ async def test_answer_does_not_reveal_another_membership(secretary_client, stran
 
 
 async def test_address_change_leaves_a_shared_account_intact(
-    anonymous_client, secretary_client, member_url, stranger
+    anonymous_client, secretary_client, member_url, other_congregation_member
 ):
-    await secretary_client.patch(member_url, json={"email": stranger.email})
+    await secretary_client.patch(member_url, json={"email": other_congregation_member.email})
     await secretary_client.patch(member_url, json={"email": "other@example.org"})
 
     body = {
-        "congregationCode": stranger.congregation.code,
-        "email": stranger.email,
+        "congregationCode": other_congregation_member.congregation.code,
+        "email": other_congregation_member.email,
         "password": PASSWORD,
     }
     assert (await anonymous_client.post("/auth/login", json=body)).status_code == 200
 
 
 async def test_sign_in_and_address_change_cannot_both_succeed(
-    anonymous_client, secretary_client, member_url, mailer, stranger
+    anonymous_client, secretary_client, member_url, mailer, other_congregation_member
 ):
     change, sign_in = await asyncio.gather(
-        secretary_client.patch(member_url, json={"email": stranger.email}),
+        secretary_client.patch(member_url, json={"email": other_congregation_member.email}),
         verify_mailed_link(anonymous_client, mailer.messages[0]),
     )
 

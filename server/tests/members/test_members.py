@@ -150,10 +150,10 @@ async def test_two_secretaries_cannot_step_down_at_once(
     [("PATCH", ""), ("DELETE", ""), ("POST", "/invitation"), ("POST", "/deletion-request")],
 )
 async def test_another_congregations_member_is_not_found(factory, secretary_client, method, suffix):
-    stranger = await factory.create_member(await factory.create_congregation())
+    other_congregation_member = await factory.create_member(await factory.create_congregation())
 
     response = await secretary_client.request(
-        method, f"/admin/members/{stranger.id}{suffix}", json={}
+        method, f"/admin/members/{other_congregation_member.id}{suffix}", json={}
     )
 
     assert response.status_code == 404
