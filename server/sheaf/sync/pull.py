@@ -59,6 +59,7 @@ def build_change_filter(table: Table) -> ColumnElement[bool]:
 def build_json_column(name: str, column: ColumnElement[Any]) -> ColumnElement[Any]:
     """Give `column` its JSON name and text, which PostgreSQL writes faster than Python does."""
     if isinstance(column.type, DateTime):
+        # This must equal the output of `format_instant`.
         column = func.to_char(func.timezone("UTC", column), 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
     elif isinstance(column.type, Uuid):
         column = column.cast(Text)
